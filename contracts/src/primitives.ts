@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+/** Money is always a whole number of won. */
+export const wonSchema = z.int().min(0);
+/** A calendar date in Asia/Seoul, `YYYY-MM-DD`. */
+export const dateSchema = z.iso.date();
+export const dateTimeSchema = z.iso.datetime({ offset: true });
+/** An ID that the server generates. */
+export const uuidSchema = z.guid();
+/** An ID that the operator chooses: stations, card products and events. */
+export const slugSchema = z
+  .string()
+  .regex(/^[\w.:-]{1,64}$/, 'must be 1 to 64 letters, digits or the characters _ . : -');
+
+export const uuidParamsSchema = z.object({ id: uuidSchema });
+export const slugParamsSchema = z.object({ id: slugSchema });
+
+/** Non-empty text, trimmed and composed (NFC). PostgreSQL cannot store NUL or a lone surrogate. */
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .normalize('NFC')
+    .min(1)
+    .max(maxLength)
+    .refine(
+      (text) => !text.includes('\0') && !/[\ud800-\udfff]/u.test(text),
+      'must not contain NUL or an unpaired surrogate',
+    );
+}
+
+/** A number in a query string. Unlike `z.coerce.number()`, it does not read an empty string as 0. */
+export function createQueryNumberSchema(rangeSchema: z.ZodNumber): z.ZodType<number, string> {
+  return z.string().trim().min(1, 'must be a number').transform(Number).pipe(rangeSchema);
+}
+
+export const queryBooleanSchema = z.stringbool({ truthy: ['true'], falsy: ['false'] });
+
+export interface List<Item> {
+  items: Item[];
+  nextCursor?: string;
+}
+
+export function createListSchema<ItemSchema extends z.ZodType>(
+  itemSchema: ItemSchema,
+): z.ZodObject<{ items: z.ZodArray<ItemSchema>; nextCursor: z.ZodOptional<z.ZodString> }> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().optional() });
+}

@@ -1,0 +1,15 @@
+import type { ServerConfig } from '@gadeuk/server/config';
+
+export function buildDevConfig(
+  overrides: Pick<ServerConfig, 'databaseUrl' | 'publicUrl'> & Partial<ServerConfig>,
+): ServerConfig {
+  return {
+    // The browser preview cannot receive a custom scheme, so it returns to a page of the dev server.
+    redirectUris: ['gadeuk://oauth', `${overrides.publicUrl}/dev/auth-return`],
+    hashSecret: 'dev-hash-secret',
+    gatewayTimeoutMs: 8_000,
+    supportPhone: '1588-0000',
+    supportEmail: 'help@gadeuk.example',
+    ...overrides,
+  };
+}

@@ -1,0 +1,53 @@
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type Transaction as KyselyTransaction,
+} from 'kysely';
+import pg from 'pg';
+import type { DB } from './tables.generated';
+
+/** A connection pool or an open transaction. */
+export type Database = Kysely<DB>;
+/** A function that takes this type is only correct inside its caller's transaction. */
+export type Transaction = KyselyTransaction<DB>;
+
+interface ConnectionOptions {
+  databaseUrl: string;
+  poolSize?: number;
+  statementTimeoutMs?: number;
+}
+
+const CONNECTION_TIMEOUT_MS = 5_000;
+
+const typeParsers = new pg.TypeOverrides();
+// A date has no time zone, so it stays a `YYYY-MM-DD` string.
+typeParsers.setTypeParser(pg.types.builtins.DATE, String);
+// Counts and sums of won are far below 2^53.
+typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
+
+/**
+ * An `error` event without a listener would end the process. A dropped connection needs no more
+ * handling: its running query rejects, and the pool replaces it.
+ */
+function ignoreConnectionError(): void {}
+
+export function connectToDatabase({
+  databaseUrl,
+  poolSize,
+  statementTimeoutMs,
+}: ConnectionOptions): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    statement_timeout: statementTimeoutMs,
+    types: typeParsers,
+  });
+  pool.on('error', ignoreConnectionError);
+  pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+  return new Kysely<DB>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

@@ -1,0 +1,56 @@
+export const createStationTables = `
+create type brand as enum ('sk', 'gs', 'hyundai', 'soil', 'nh', 'altteul', 'e1', 'skgas', 'other');
+
+create table stations (
+  id text primary key,
+  name text not null,
+  brand brand not null,
+  lat double precision not null,
+  lng double precision not null,
+  address text not null,
+  is_self boolean not null default false,
+  has_car_wash boolean not null default false,
+  prices jsonb not null default '{}',
+  member_discount_per_litre integer not null default 0 check (member_discount_per_litre >= 0),
+  business_number text,
+  is_suspended boolean not null default false,
+  updated_at timestamptz not null
+);
+
+-- One row for each date on which a price changed.
+create table station_price_changes (
+  station_id text not null references stations,
+  fuel_type fuel_type not null,
+  date date not null,
+  price integer not null,
+  primary key (station_id, fuel_type, date)
+);
+
+create table pos_keys (
+  id uuid primary key default gen_random_uuid(),
+  station_id text not null references stations,
+  key_hash text not null unique,
+  created_at timestamptz not null,
+  revoked_at timestamptz
+);
+create index on pos_keys (station_id);
+
+-- Each replica keeps in-memory search indexes, and rebuilds them when this value differs.
+create table catalog_revisions (
+  name text primary key,
+  revision uuid not null
+);
+
+create function replace_catalog_revision() returns trigger language plpgsql as $$
+begin
+  insert into catalog_revisions values (tg_argv[0], gen_random_uuid())
+  on conflict (name) do update set revision = excluded.revision;
+  return null;
+end $$;
+
+-- BEFORE, so that every writer locks the revision row first and writers cannot deadlock.
+create trigger replace_revision before insert or update or delete on stations
+  for each statement execute function replace_catalog_revision('stations');
+create trigger replace_revision before insert or update or delete on pos_keys
+  for each statement execute function replace_catalog_revision('stations');
+`;

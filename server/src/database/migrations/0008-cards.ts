@@ -1,0 +1,30 @@
+export const createCardTables = `
+create type card_origin as enum ('purchased', 'registered');
+
+create table card_products (
+  id text primary key,
+  tier text not null,
+  price integer not null,
+  discount_per_litre integer not null,
+  total_benefit integer not null,
+  validity_months integer not null,
+  wash_coupon_count integer not null default 0
+);
+
+create table membership_cards (
+  id uuid primary key default gen_random_uuid(),
+  user_id uuid references users,
+  product_id text not null references card_products,
+  number text not null unique,
+  barcode_value text not null unique,
+  tier text not null,
+  expiry date not null,
+  discount_per_litre integer not null,
+  total_benefit integer not null,
+  used_benefit integer not null default 0 check (used_benefit between 0 and total_benefit),
+  origin card_origin not null,
+  created_at timestamptz not null,
+  linked_at timestamptz
+);
+create index on membership_cards (user_id);
+`;

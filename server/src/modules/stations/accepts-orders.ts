@@ -1,0 +1,7 @@
+import { sql } from 'kysely';
+
+/** For a query on `stations`: no authorization is placed for a code that no pump can redeem. */
+export const acceptsOrdersExpression = sql<boolean>`(
+  not stations.is_suspended
+  and exists (select from pos_keys where station_id = stations.id and revoked_at is null)
+)`;
