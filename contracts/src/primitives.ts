@@ -36,6 +36,9 @@ export function createQueryNumberSchema(rangeSchema: z.ZodNumber): z.ZodType<num
 
 export const queryBooleanSchema = z.stringbool({ truthy: ['true'], falsy: ['false'] });
 
+/** Every operator mutation accepts it: a dry run returns the real response and changes nothing. */
+export const dryRunQuerySchema = z.object({ dryRun: queryBooleanSchema.default(false) });
+
 export interface List<Item> {
   items: Item[];
   nextCursor?: string;

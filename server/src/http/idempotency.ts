@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
 import type { Transaction } from '../database/connection';
+import { runTransaction } from '../database/dry-run';
 import type { Dependencies } from '../dependencies';
 import { createValidationError, ProblemError } from './problem-error';
 
@@ -36,19 +37,21 @@ export function assertSameRequest(
 /**
  * Runs `operation` in a transaction, once per `Idempotency-Key`, and replays its JSON result.
  * The key commits with the operation: a concurrent duplicate waits on the key's row, and an
- * operation that throws leaves the key unused.
+ * operation that throws leaves the key unused. A dry run ignores the key.
  */
 export function runIdempotentTransaction<Result>(
   { database, clock }: Dependencies,
   request: FastifyRequest,
   operation: (transaction: Transaction) => Promise<Result>,
+  { dryRun } = { dryRun: false },
 ): Promise<Result> {
   const idempotencyKey = readIdempotencyKey(request);
-  if (!idempotencyKey) return database.transaction().execute(operation);
+  if (dryRun || !idempotencyKey) return runTransaction(database, { dryRun }, operation);
 
   const scope = {
     callerId: request.userId || request.operatorKeyId,
-    route: `${request.method} ${request.url}`,
+    // Without the query string, so that `?dryRun=false` is the same request as none.
+    route: `${request.method} ${request.url.split('?')[0]}`,
     key: idempotencyKey.key,
   };
   return database.transaction().execute(async (transaction) => {
