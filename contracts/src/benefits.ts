@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateSchema, uuidSchema, wonSchema } from './primitives';
+import { dateSchema, dateTimeSchema, uuidSchema, wonSchema } from './primitives';
 
 export const discountTypeSchema = z.enum(['perLitre', 'percent', 'fixed']);
 export type DiscountType = z.infer<typeof discountTypeSchema>;
@@ -26,3 +26,21 @@ export const benefitsSchema = z.object({
   washCouponCount: z.int(),
 });
 export type Benefits = z.infer<typeof benefitsSchema>;
+
+export const pointEntrySchema = z.object({
+  id: z.string(),
+  type: z.enum(['earned', 'redeemed', 'granted', 'restored', 'reversed']),
+  /** Negative for `redeemed` and `reversed`. */
+  amount: z.int(),
+  /** The station's name, the event's title or the operator's reason. */
+  description: z.string(),
+  createdAt: dateTimeSchema,
+});
+export type PointEntry = z.infer<typeof pointEntrySchema>;
+
+export const pointEntryQuerySchema = z.object({
+  cursor: z
+    .string()
+    .regex(/^\d{1,15}$/, 'must be the nextCursor of an earlier response')
+    .optional(),
+});

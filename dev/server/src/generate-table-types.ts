@@ -18,11 +18,13 @@ try {
     customImports: {
       Consents: '@gadeuk/contracts/accounts',
       DiscountLine: '@gadeuk/contracts/orders',
+      EventReward: '@gadeuk/contracts/events',
       FuelPrices: '@gadeuk/contracts/fuel',
     },
     overrides: {
       columns: {
         'users.consents': 'Generated<Consents>',
+        'events.reward': 'EventReward | null',
         'stations.prices': 'Generated<FuelPrices>',
         // pg would send a JavaScript array as a PostgreSQL array, so it is written as JSON text.
         'orders.discount_lines': 'ColumnType<DiscountLine[], string, string>',

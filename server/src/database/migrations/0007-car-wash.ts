@@ -20,4 +20,6 @@ create table wash_vouchers (
   station_id text references stations
 );
 create index on wash_vouchers (coupon_id);
+create unique index one_redemption_per_coupon on wash_vouchers (coupon_id)
+  where used_at is not null;
 `;

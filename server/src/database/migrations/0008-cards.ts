@@ -24,7 +24,22 @@ create table membership_cards (
   used_benefit integer not null default 0 check (used_benefit between 0 and total_benefit),
   origin card_origin not null,
   created_at timestamptz not null,
-  linked_at timestamptz
+  linked_at timestamptz,
+  -- The wash coupons that the first link grants; 0 afterwards.
+  pending_wash_coupon_count integer not null default 0,
+  -- A card from the operator has a PIN, and a purchased card has a purchase token.
+  pin_hash text,
+  purchase_token_hash text unique
 );
 create index on membership_cards (user_id);
+
+create table card_registration_failures (
+  -- Null once the account is deleted: the failure still counts against the card number.
+  user_id uuid references users,
+  -- Hashed, because a user may type a payment card's number by mistake.
+  number_hash text not null,
+  failed_at timestamptz not null
+);
+create index on card_registration_failures (user_id);
+create index on card_registration_failures (number_hash);
 `;

@@ -34,4 +34,14 @@ create table point_entries (
   created_at timestamptz not null
 );
 create index on point_entries (user_id, id);
+
+-- The recipients of a committed grant to an audience whose balances are not credited yet.
+-- No foreign key, because its check would lock every recipient's row.
+create table pending_point_credits (
+  id bigint generated always as identity primary key,
+  recipient_id uuid not null,
+  amount integer not null check (amount > 0),
+  description text not null,
+  created_at timestamptz not null
+);
 `;
