@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 export interface Coordinates {
   lat: number;
   lng: number;
@@ -5,6 +7,14 @@ export interface Coordinates {
 
 /** The position used when neither a device location nor a searched place is known. */
 export const SEOUL_CITY_HALL: Coordinates = { lat: 37.5663, lng: 126.9779 };
+
+function createDegreesSchema(min: number, max: number): z.ZodNumber {
+  const message = `must be decimal degrees in Korea, from ${min} to ${max}`;
+  return z.number(message).min(min, message).max(max, message);
+}
+
+export const koreanLatitudeSchema = createDegreesSchema(33, 39);
+export const koreanLongitudeSchema = createDegreesSchema(124, 132);
 
 const EARTH_RADIUS_METERS = 6_371_000;
 

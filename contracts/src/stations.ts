@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { fuelPricesSchema, fuelTypeSchema } from './fuel';
-import { dateSchema, dateTimeSchema, wonSchema } from './primitives';
+import {
+  createQueryNumberSchema,
+  dateSchema,
+  dateTimeSchema,
+  queryBooleanSchema,
+  wonSchema,
+} from './primitives';
 
 export const BRANDS = [
   'sk',
@@ -39,6 +45,56 @@ export const stationSchema = stationSummarySchema.extend({
   updatedAt: dateTimeSchema,
 });
 export type Station = z.infer<typeof stationSchema>;
+
+const STALE_PRICE_AGE_MS = 3 * 24 * 60 * 60 * 1000;
+
+/** A price older than 3 days is shown with its age and cannot be labelled lowest. */
+export function isPriceStale(updatedAt: string, now: Date): boolean {
+  return now.getTime() - Date.parse(updatedAt) > STALE_PRICE_AGE_MS;
+}
+
+const DEFAULT_STATION_LIMIT = 20;
+export const MAX_STATION_LIMIT = 300;
+
+/** Without `lat` and `lng`, the server searches from Seoul City Hall. */
+export const positionQuerySchema = z
+  .object({
+    lat: createQueryNumberSchema(z.number().min(-90).max(90)).optional(),
+    lng: createQueryNumberSchema(z.number().min(-180).max(180)).optional(),
+  })
+  .refine(({ lat, lng }) => lat !== undefined || lng === undefined, {
+    path: ['lat'],
+    message: 'is required with lng',
+  })
+  .refine(({ lat, lng }) => lng !== undefined || lat === undefined, {
+    path: ['lng'],
+    message: 'is required with lat',
+  });
+
+export const stationsQuerySchema = positionQuerySchema.safeExtend({
+  /** Comma-separated. */
+  brand: z
+    .string()
+    .transform((brands) => [...new Set(brands.split(/[,\s]+/).filter(Boolean))])
+    .pipe(z.array(brandSchema))
+    .optional(),
+  fuel: fuelTypeSchema.optional(),
+  /** For `self` and `wash`, `false` is the same as no filter. */
+  self: queryBooleanSchema.optional(),
+  wash: queryBooleanSchema.optional(),
+  limit: createQueryNumberSchema(z.int().min(1).max(MAX_STATION_LIMIT)).default(
+    DEFAULT_STATION_LIMIT,
+  ),
+});
+export type StationsQuery = z.infer<typeof stationsQuerySchema>;
+
+export const recommendationsQuerySchema = positionQuerySchema.safeExtend({
+  /** Defaults to `defaultFuelType`, then to the last completed order's fuel, then to gasoline. */
+  fuel: fuelTypeSchema.optional(),
+});
+export type RecommendationsQuery = z.infer<typeof recommendationsQuerySchema>;
+
+export const priceHistoryQuerySchema = z.object({ fuel: fuelTypeSchema });
 
 export const nearbyStationSchema = stationSchema.extend({ distanceMeters: z.int() });
 export type NearbyStation = z.infer<typeof nearbyStationSchema>;

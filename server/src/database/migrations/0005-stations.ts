@@ -3,6 +3,8 @@ create type brand as enum ('sk', 'gs', 'hyundai', 'soil', 'nh', 'altteul', 'e1',
 
 create table stations (
   id text primary key,
+  -- The station's ID in imported files.
+  external_id text unique,
   name text not null,
   brand brand not null,
   lat double precision not null,
@@ -17,7 +19,7 @@ create table stations (
   updated_at timestamptz not null
 );
 
--- One row for each date on which a price changed.
+-- One row for each date on which a price changed. 0 means that the fuel is no longer sold.
 create table station_price_changes (
   station_id text not null references stations,
   fuel_type fuel_type not null,
@@ -40,6 +42,7 @@ create table catalog_revisions (
   name text primary key,
   revision uuid not null
 );
+insert into catalog_revisions values ('stations', gen_random_uuid());
 
 create function replace_catalog_revision() returns trigger language plpgsql as $$
 begin
@@ -53,4 +56,8 @@ create trigger replace_revision before insert or update or delete on stations
   for each statement execute function replace_catalog_revision('stations');
 create trigger replace_revision before insert or update or delete on pos_keys
   for each statement execute function replace_catalog_revision('stations');
+-- Triggers fire in name order, so this one runs after replace_revision.
+create trigger replace_revision_of_locations
+  before insert or update of name, address, lat, lng or delete on stations
+  for each statement execute function replace_catalog_revision('station-locations');
 `;
