@@ -2,7 +2,13 @@ import { z } from 'zod';
 import { discountTypeSchema } from './benefits';
 import { fuelTypeSchema, litresSchema } from './fuel';
 import { paymentMethodKindSchema, paymentStatusSchema } from './payments';
-import { dateTimeSchema, slugSchema, uuidSchema, wonSchema } from './primitives';
+import {
+  createQueryNumberSchema,
+  dateTimeSchema,
+  slugSchema,
+  uuidSchema,
+  wonSchema,
+} from './primitives';
 import { stationSummarySchema } from './stations';
 
 export const MIN_ORDER_AMOUNT = 5_000;
@@ -154,3 +160,40 @@ export const orderSummarySchema = z.object({
   ),
 });
 export type OrderSummary = z.infer<typeof orderSummarySchema>;
+
+/** `GET /orders`, newest first. */
+export const orderListQuerySchema = z.object({
+  /** One status, or a comma-separated list. */
+  status: z
+    .string()
+    .max(100)
+    .transform((list) => list.split(',').map((status) => status.trim()))
+    .pipe(z.array(orderStatusSchema))
+    .optional(),
+  cursor: createQueryNumberSchema(z.int().min(1)).optional(),
+  limit: createQueryNumberSchema(z.int().min(1).max(100)).optional(),
+});
+export type OrderListQuery = z.infer<typeof orderListQuerySchema>;
+
+/**
+ * `GET /order-attempts/:idempotencyKey`: the outcome of a `POST /orders` whose response was lost.
+ * 404 means that the key has no order and no authorization, and can be sent again.
+ */
+export const orderAttemptSchema = z.object({
+  status: z.enum(['pending', 'created', 'failed']),
+  order: fuelOrderSchema.nullable(),
+});
+export type OrderAttempt = z.infer<typeof orderAttemptSchema>;
+
+/** `GET /orders/export`: the receipts of one month in Seoul, as CSV. */
+export const orderExportQuerySchema = z.object({
+  month: z.string().regex(/^2\d{3}-(0[1-9]|1[0-2])$/, 'must be YYYY-MM'),
+  language: z.enum(['ko', 'en']).default('ko'),
+});
+export type OrderExportQuery = z.infer<typeof orderExportQuerySchema>;
+
+/** Fuel prices include 10% VAT. A receipt states the two parts. */
+export function splitVat(totalAmount: number): { supplyAmount: number; vatAmount: number } {
+  const supplyAmount = Math.round((totalAmount * 10) / 11);
+  return { supplyAmount, vatAmount: totalAmount - supplyAmount };
+}

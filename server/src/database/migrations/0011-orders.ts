@@ -36,4 +36,18 @@ create index active_orders_by_user on orders (user_id) where status in ('reserve
 create unique index one_reserved_order_per_user on orders (user_id) where status = 'reserved';
 create unique index unique_active_code on orders (station_id, reservation_code)
   where status in ('reserved', 'fueling');
+create index reserved_orders_by_expiry on orders (expires_at) where status = 'reserved';
+create index completed_orders_by_user on orders (user_id, ended_at) where status = 'completed';
+create index completed_orders on orders (ended_at) where status = 'completed';
+create index orders_with_shortfall on orders (ended_at) where shortfall_amount > 0;
+create index orders_with_price_deviation on orders (ended_at)
+  where abs(unit_price - quoted_unit_price) * 10 > quoted_unit_price;
+
+create table pos_lookup_misses (
+  station_id text not null references stations,
+  -- Empty for a lookup without a pump ID.
+  pump_id text not null,
+  created_at timestamptz not null
+);
+create index on pos_lookup_misses (station_id, created_at);
 `;
