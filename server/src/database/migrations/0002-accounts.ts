@@ -20,6 +20,7 @@ create table users (
   unique (provider, provider_id),
   check ((status = 'deleted') = (provider_id is null))
 );
+create index on users (status, last_active_at);
 
 create table sessions (
   token_hash text primary key,
@@ -36,4 +37,53 @@ create table user_settings (
   default_fuel_type fuel_type,
   redeems_points boolean
 );
+
+-- A sign-in whose user is on the provider's page.
+create table oauth_states (
+  state_hash text primary key,
+  provider provider not null,
+  redirect_uri text not null,
+  app_state text not null,
+  code_challenge text not null,
+  expires_at timestamptz not null
+);
+
+-- A sign-in that the provider confirmed and the app has not yet exchanged for a session.
+create table sign_in_codes (
+  code_hash text primary key,
+  provider provider not null,
+  provider_id text not null,
+  code_challenge text not null,
+  expires_at timestamptz not null
+);
+
+-- Every change of users.consents.
+create table consent_records (
+  id bigint generated always as identity primary key,
+  user_id uuid not null references users,
+  type text not null,
+  is_granted boolean not null,
+  version text not null,
+  created_at timestamptz not null
+);
+create index on consent_records (user_id);
+
+create table verification_codes (
+  user_id uuid primary key references users,
+  name text not null,
+  phone text not null,
+  code_hash text not null,
+  failed_attempt_count integer not null,
+  expires_at timestamptz not null
+);
+
+-- Counts messages for the send limits. Account deletion keeps the rows, so it resets no limit.
+create table verification_sends (
+  id bigint generated always as identity primary key,
+  user_id uuid not null references users,
+  phone_hash text not null,
+  created_at timestamptz not null
+);
+create index on verification_sends (user_id);
+create index on verification_sends (phone_hash);
 `;

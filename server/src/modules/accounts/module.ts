@@ -1,4 +1,10 @@
 import type { ServerModule } from '../../server-module';
+import { deleteExpiredCredentialsJob } from './delete-expired-credentials';
 import { registerProfileRoutes } from './profile-routes';
+import { registerSignInRoutes } from './sign-in-routes';
+import { registerVerificationRoutes } from './verification-routes';
 
-export const accountsModule: ServerModule = { routes: [registerProfileRoutes] };
+export const accountsModule: ServerModule = {
+  routes: [registerSignInRoutes, registerProfileRoutes, registerVerificationRoutes],
+  scheduledJobs: [deleteExpiredCredentialsJob],
+};

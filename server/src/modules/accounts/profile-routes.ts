@@ -1,15 +1,28 @@
-import { userSchema } from '@gadeuk/contracts/accounts';
+import { consentsSchema, userSchema } from '@gadeuk/contracts/accounts';
 import { settingsSchema, settingsUpdateSchema } from '@gadeuk/contracts/settings';
 import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
+import { updateConsents } from './consents';
 import { getSettings, updateSettings } from './settings';
 import { getUser, serializeUser } from './users';
 
-export function registerProfileRoutes(api: Api, { database }: Dependencies): void {
+export function registerProfileRoutes(api: Api, dependencies: Dependencies): void {
+  const { database } = dependencies;
+
   api.get('/me', {
     config: { audience: 'user' },
     schema: { summary: 'Get the signed-in user', response: { 200: userSchema } },
     handler: async (request) => serializeUser(await getUser(database, request.userId)),
+  });
+
+  api.put('/me/consents', {
+    config: { audience: 'user' },
+    schema: {
+      summary: 'Grant or withdraw consents',
+      body: consentsSchema,
+      response: { 200: userSchema },
+    },
+    handler: (request) => updateConsents(dependencies, request.userId, request.body),
   });
 
   api.get('/settings', {

@@ -1,11 +1,12 @@
 import type { Provider, SignInResponse } from '@gadeuk/contracts/accounts';
 import { milliseconds, subMilliseconds } from 'date-fns';
+import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { ProblemError } from '../../http/problem-error';
 import { generateToken, hashToken } from '../../utils/secrets';
 import { serializeUser } from './users';
 
-const SESSION_IDLE_TIMEOUT_MS = milliseconds({ days: 90 });
+export const SESSION_IDLE_TIMEOUT_MS = milliseconds({ days: 90 });
 /** Activity is written at most this often, so that polling stays read-only. */
 const ACTIVITY_WRITE_INTERVAL_MS = milliseconds({ minutes: 10 });
 
@@ -72,4 +73,8 @@ export async function authenticateSession(
       .execute();
   }
   return session.userId;
+}
+
+export async function signOut(database: Database, token: string): Promise<void> {
+  await database.deleteFrom('sessions').where('tokenHash', '=', hashToken(token)).execute();
 }

@@ -6,6 +6,10 @@ import { createNotFoundError, ProblemError } from '../../http/problem-error';
 
 export type UserRow = Selectable<Users>;
 
+function maskPhone(phone: string): string {
+  return `${phone.slice(0, 3)}-****-${phone.slice(-4)}`;
+}
+
 export function serializeUser(row: UserRow): User {
   return {
     id: row.id,
@@ -14,6 +18,7 @@ export function serializeUser(row: UserRow): User {
     memberLevel: row.memberLevel,
     name: row.name,
     phoneVerified: row.phone !== null,
+    maskedPhone: row.phone === null ? null : maskPhone(row.phone),
     consents: row.consents,
     status: row.status,
     createdAt: row.createdAt.toISOString(),
