@@ -71,11 +71,13 @@ const problemExtensionsSchema = z.object({
 export type ProblemExtensions = z.infer<typeof problemExtensionsSchema>;
 
 /** An RFC 9457 error response. */
-export const problemSchema = problemExtensionsSchema.extend({
-  type: z.string(),
-  title: z.string(),
-  status: z.int(),
-  code: z.enum(Object.keys(PROBLEM_STATUS_CODES) as ProblemCode[]),
-  detail: z.string(),
-});
+export const problemSchema = problemExtensionsSchema
+  .extend({
+    type: z.string(),
+    title: z.string(),
+    status: z.int(),
+    code: z.enum(Object.keys(PROBLEM_STATUS_CODES) as ProblemCode[]),
+    detail: z.string(),
+  })
+  .meta({ id: 'Problem' });
 export type Problem = z.infer<typeof problemSchema>;

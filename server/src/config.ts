@@ -9,4 +9,11 @@ export interface ServerConfig {
   gatewayTimeoutMs: number;
   supportPhone: string;
   supportEmail: string;
+  /** The addresses and CIDR ranges whose `X-Forwarded-For` header names the client. */
+  trustedProxies: string[];
+  /** Requests a minute, counted by each replica. */
+  addressRateLimit: number;
+  userRateLimit: number;
+  /** A request gets 503 while this many queries wait for a database connection. */
+  maxWaitingQueryCount: number;
 }

@@ -1,5 +1,8 @@
 import type { ServerConfig } from '@gadeuk/server/config';
 
+/** Every client shares one address and one busy machine, so the dev server refuses no load. */
+const UNLIMITED = Number.MAX_SAFE_INTEGER;
+
 export function buildDevConfig(
   overrides: Pick<ServerConfig, 'databaseUrl' | 'publicUrl'> & Partial<ServerConfig>,
 ): ServerConfig {
@@ -10,6 +13,10 @@ export function buildDevConfig(
     gatewayTimeoutMs: 8_000,
     supportPhone: '1588-0000',
     supportEmail: 'help@gadeuk.example',
+    trustedProxies: [],
+    addressRateLimit: UNLIMITED,
+    userRateLimit: UNLIMITED,
+    maxWaitingQueryCount: UNLIMITED,
     ...overrides,
   };
 }

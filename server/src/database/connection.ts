@@ -20,6 +20,9 @@ interface ConnectionOptions {
 
 const CONNECTION_TIMEOUT_MS = 5_000;
 
+/** Kysely does not expose its pool. */
+const poolsByDatabase = new WeakMap<Database, pg.Pool>();
+
 const typeParsers = new pg.TypeOverrides();
 // A date has no time zone, so it stays a `YYYY-MM-DD` string.
 typeParsers.setTypeParser(pg.types.builtins.DATE, String);
@@ -42,12 +45,20 @@ export function connectToDatabase({
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: statementTimeoutMs,
+    keepAlive: true,
     types: typeParsers,
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
-  return new Kysely<DB>({
+  const database = new Kysely<DB>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+  poolsByDatabase.set(database, pool);
+  return database;
+}
+
+/** The number of queries that wait for a connection. A transaction already has its connection. */
+export function countWaitingQueries(database: Database): number {
+  return poolsByDatabase.get(database)?.waitingCount ?? 0;
 }

@@ -3,6 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import type { Transaction } from '../database/connection';
 import { runTransaction } from '../database/dry-run';
 import type { Dependencies } from '../dependencies';
+import { getMethodAndPath } from './method-and-path';
 import { createValidationError, ProblemError } from './problem-error';
 
 const MAX_KEY_LENGTH = 300;
@@ -50,8 +51,7 @@ export function runIdempotentTransaction<Result>(
 
   const scope = {
     callerId: request.userId || request.operatorKeyId,
-    // Without the query string, so that `?dryRun=false` is the same request as none.
-    route: `${request.method} ${request.url.split('?')[0]}`,
+    route: getMethodAndPath(request),
     key: idempotencyKey.key,
   };
   return database.transaction().execute(async (transaction) => {

@@ -8,11 +8,16 @@ import {
 } from 'graphile-worker';
 import type { Dependencies } from '../dependencies';
 import { SERVER_MODULES } from '../module-list';
+import { createUnlockAbandonedJobsJob, deleteFailedJobsJob } from './queue-maintenance';
 
 const WORKER_CONCURRENCY = 8;
 
-export const SCHEDULED_JOBS = SERVER_MODULES.flatMap((module) => module.scheduledJobs ?? []);
 const QUEUED_JOBS = SERVER_MODULES.flatMap((module) => module.queuedJobs ?? []);
+export const SCHEDULED_JOBS = [
+  createUnlockAbandonedJobsJob(QUEUED_JOBS.map((job) => job.name)),
+  deleteFailedJobsJob,
+  ...SERVER_MODULES.flatMap((module) => module.scheduledJobs ?? []),
+];
 
 export function buildWorkerOptions(dependencies: Dependencies): RunnerOptions {
   const taskList: TaskList = {};

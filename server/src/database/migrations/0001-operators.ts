@@ -7,6 +7,18 @@ create table operator_keys (
   revoked_at timestamptz
 );
 
+create table audit_entries (
+  id bigint primary key generated always as identity,
+  operator_key_id uuid references operator_keys,
+  action text not null,
+  parameters json not null,
+  status_code integer,
+  result json not null default '{}',
+  created_at timestamptz not null
+);
+create index on audit_entries (operator_key_id, id);
+create index on audit_entries (created_at);
+
 create table idempotency_keys (
   caller_id text not null,
   route text not null,
