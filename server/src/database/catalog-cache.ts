@@ -2,10 +2,10 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from './connection';
 
 /**
- * A row of `catalog_revisions`, which triggers replace on every write. `station-locations` follows
- * only names, addresses and coordinates, so a POS price update leaves it unchanged.
+ * A row of `catalog_revisions`, which triggers replace. `stations` follows every write to a station
+ * or a POS key. `station-locations` follows only names, addresses and coordinates.
  */
-type CatalogName = 'stations' | 'station-locations' | 'places';
+type CatalogName = 'stations' | 'station-locations' | 'pos-keys' | 'places';
 
 export interface CatalogCache<Value> {
   /**

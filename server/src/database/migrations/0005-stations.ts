@@ -16,8 +16,21 @@ create table stations (
   member_discount_per_litre integer not null default 0 check (member_discount_per_litre >= 0),
   business_number text,
   is_suspended boolean not null default false,
-  updated_at timestamptz not null
+  -- When the prices were last published.
+  updated_at timestamptz not null,
+  -- Increases in commit order, because writers hold the lock on the 'stations' revision.
+  change_number bigserial
 );
+create index on stations (change_number);
+
+create function replace_station_change_number() returns trigger language plpgsql as $$
+begin
+  new.change_number = nextval('stations_change_number_seq');
+  return new;
+end $$;
+
+create trigger replace_change_number before update on stations
+  for each row execute function replace_station_change_number();
 
 -- One row for each date on which a price changed. 0 means that the fuel is no longer sold.
 create table station_price_changes (
@@ -56,7 +69,9 @@ create trigger replace_revision before insert or update or delete on stations
   for each statement execute function replace_catalog_revision('stations');
 create trigger replace_revision before insert or update or delete on pos_keys
   for each statement execute function replace_catalog_revision('stations');
--- Triggers fire in name order, so this one runs after replace_revision.
+-- Triggers fire in name order, so these two run after replace_revision.
+create trigger replace_revision_of_keys before insert or update or delete on pos_keys
+  for each statement execute function replace_catalog_revision('pos-keys');
 create trigger replace_revision_of_locations
   before insert or update of name, address, lat, lng or delete on stations
   for each statement execute function replace_catalog_revision('station-locations');

@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../server-module';
+import { registerStationSearchRoutes } from './routes';
 
-export const stationSearchModule: ServerModule = {};
+export const stationSearchModule: ServerModule = { routes: [registerStationSearchRoutes] };

@@ -1,0 +1,62 @@
+import { type CatalogCache, createCatalogCache } from '../../database/catalog-cache';
+import type { Database } from '../../database/connection';
+import { selectStations, type StationRow } from '../stations/station-queries';
+import { type IndexedStation, StationIndex } from './station-index';
+
+/** Other requests run between pages. */
+const PAGE_SIZE = 5_000;
+
+interface LoadedStations {
+  stationsById: Map<string, IndexedStation>;
+  lastChangeNumber: number;
+}
+
+function serializeStation(row: StationRow): IndexedStation {
+  return {
+    id: row.id,
+    name: row.name,
+    brand: row.brand,
+    lat: row.lat,
+    lng: row.lng,
+    address: row.address,
+    isSelf: row.isSelf,
+    hasCarWash: row.hasCarWash,
+    businessNumber: row.businessNumber,
+    prices: row.prices,
+    memberDiscountPerLitre: row.memberDiscountPerLitre,
+    acceptsOrders: row.acceptsOrders,
+    updatedAt: row.updatedAt.toISOString(),
+  };
+}
+
+async function loadChangedStations(database: Database, loaded: LoadedStations): Promise<void> {
+  let rows: StationRow[];
+  do {
+    rows = await selectStations(database)
+      .where('changeNumber', '>', loaded.lastChangeNumber)
+      .orderBy('changeNumber')
+      .limit(PAGE_SIZE)
+      .execute();
+    for (const row of rows) {
+      loaded.stationsById.set(row.id, serializeStation(row));
+      loaded.lastChangeNumber = row.changeNumber;
+    }
+  } while (rows.length === PAGE_SIZE);
+}
+
+/**
+ * Prices change all day, so a refresh reads only the changed rows. `changeNumber` cannot show a
+ * deleted station or a changed POS key, so those two catalogs restart the loading.
+ */
+export function createStationIndexCache(database: Database): CatalogCache<StationIndex> {
+  const loadedStationsCache = createCatalogCache<LoadedStations>(
+    database,
+    ['station-locations', 'pos-keys'],
+    () => Promise.resolve({ stationsById: new Map(), lastChangeNumber: 0 }),
+  );
+  return createCatalogCache(database, ['stations'], async () => {
+    const loadedStations = await loadedStationsCache.getValue();
+    await loadChangedStations(database, loadedStations);
+    return new StationIndex(loadedStations.stationsById);
+  });
+}

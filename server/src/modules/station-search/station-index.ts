@@ -1,0 +1,90 @@
+import { calculateDistanceMeters, type Coordinates } from '@gadeuk/contracts/coordinates';
+import type { FuelType } from '@gadeuk/contracts/fuel';
+import type { Brand, Station } from '@gadeuk/contracts/stations';
+import { around } from 'geokdbush';
+import KDBush from 'kdbush';
+
+/** The fields of a station that are the same for every user. */
+export type IndexedStation = Omit<Station, 'effectivePrices'>;
+
+export interface StationMatch {
+  station: IndexedStation;
+  distanceMeters: number;
+}
+
+/** An absent or false field matches every station. */
+interface StationFilter {
+  brand?: Brand;
+  fuelType?: FuelType;
+  isSelf?: boolean;
+  hasCarWash?: boolean;
+  acceptsOrders?: boolean;
+}
+
+interface NearestQuery extends Omit<StationFilter, 'brand'> {
+  position: Coordinates;
+  brands?: Brand[];
+  limit: number;
+}
+
+interface StationTree {
+  stations: IndexedStation[];
+  tree: KDBush;
+}
+
+function matchesFilter(station: IndexedStation, filter: StationFilter): boolean {
+  return (
+    (!filter.brand || station.brand === filter.brand) &&
+    (!filter.fuelType || Boolean(station.prices[filter.fuelType])) &&
+    (!filter.isSelf || station.isSelf) &&
+    (!filter.hasCarWash || station.hasCarWash) &&
+    (!filter.acceptsOrders || station.acceptsOrders)
+  );
+}
+
+function buildStationTree(stations: IndexedStation[]): StationTree {
+  const tree = new KDBush(stations.length);
+  for (const { lng, lat } of stations) tree.add(lng, lat);
+  return { stations, tree: tree.finish() };
+}
+
+/**
+ * Each filter gets its own k-d tree at its first use, because a predicate on one shared tree visits
+ * every station when few match. A tree holds one brand or all, which bounds the number of trees.
+ */
+export class StationIndex {
+  private readonly treesByFilter = new Map<string, StationTree>();
+
+  constructor(private readonly stationsById: ReadonlyMap<string, IndexedStation>) {}
+
+  findStation(stationId: string): IndexedStation | undefined {
+    return this.stationsById.get(stationId);
+  }
+
+  findNearest({ position, brands, limit, ...filter }: NearestQuery): StationMatch[] {
+    const filters = brands?.length ? brands.map((brand) => ({ ...filter, brand })) : [filter];
+    const matches: StationMatch[] = [];
+    for (const brandFilter of filters) {
+      const { stations, tree } = this.getTree(brandFilter);
+      for (const stationIndex of around(tree, position.lng, position.lat, limit)) {
+        const station = stations[stationIndex]!;
+        matches.push({ station, distanceMeters: calculateDistanceMeters(position, station) });
+      }
+    }
+    return matches
+      .sort((first, second) => first.distanceMeters - second.distanceMeters)
+      .slice(0, limit);
+  }
+
+  private getTree(filter: StationFilter): StationTree {
+    const { brand, fuelType, isSelf = false, hasCarWash = false, acceptsOrders = false } = filter;
+    const filterKey = [brand, fuelType, isSelf, hasCarWash, acceptsOrders].join();
+    let stationTree = this.treesByFilter.get(filterKey);
+    if (!stationTree) {
+      const stations = [...this.stationsById.values()];
+      stationTree = buildStationTree(stations.filter((station) => matchesFilter(station, filter)));
+      this.treesByFilter.set(filterKey, stationTree);
+    }
+    return stationTree;
+  }
+}
