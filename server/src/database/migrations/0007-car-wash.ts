@@ -9,6 +9,7 @@ create table wash_coupons (
   created_at timestamptz not null
 );
 create index on wash_coupons (user_id);
+create index on wash_coupons (valid_to, sequence_number);
 
 create table wash_vouchers (
   id uuid primary key default gen_random_uuid(),

@@ -18,6 +18,7 @@ create table coupons (
   created_at timestamptz not null
 );
 create index on coupons (user_id, valid_to);
+create index on coupons (valid_to, sequence_number);
 
 create table point_balances (
   user_id uuid primary key references users,

@@ -1,3 +1,9 @@
 import type { ServerModule } from '../../server-module';
+import { registerBenefitRoutes } from './benefit-routes';
+import { registerGrantRoutes } from './grant-routes';
+import { applyPendingPointCreditsJob } from './point-grants';
 
-export const benefitsModule: ServerModule = {};
+export const benefitsModule: ServerModule = {
+  routes: [registerBenefitRoutes, registerGrantRoutes],
+  scheduledJobs: [applyPendingPointCreditsJob],
+};

@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../server-module';
+import { registerCarWashRoutes } from './car-wash-routes';
 
-export const carWashModule: ServerModule = {};
+export const carWashModule: ServerModule = { routes: [registerCarWashRoutes] };

@@ -1,3 +1,8 @@
 import type { ServerModule } from '../../server-module';
+import { registerEventRoutes } from './event-routes';
+import { eraseEndedRewardClaimsJob } from './reward-claims';
 
-export const eventsModule: ServerModule = {};
+export const eventsModule: ServerModule = {
+  routes: [registerEventRoutes],
+  scheduledJobs: [eraseEndedRewardClaimsJob],
+};
