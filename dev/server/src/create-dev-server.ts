@@ -5,6 +5,7 @@ import type { DevDependencies } from './dev-dependencies';
 import { registerAccountRoutes } from './routes/account-routes';
 import { registerPaymentRoutes } from './routes/payment-routes';
 import { registerPurchaseRoutes } from './routes/purchase-routes';
+import { registerSignInPageRoute } from './routes/sign-in-page-routes';
 import { registerTimeRoutes } from './routes/time-routes';
 
 /** The production API, plus CORS for the browser preview and the /dev routes. */
@@ -18,6 +19,7 @@ export async function createDevServer(dependencies: DevDependencies): Promise<Ap
   registerAccountRoutes(server, dependencies);
   registerPaymentRoutes(server, dependencies);
   registerPurchaseRoutes(server, dependencies);
+  registerSignInPageRoute(server);
   registerTimeRoutes(server, dependencies);
   return server;
 }

@@ -1,29 +1,18 @@
-import { migrateDatabase } from '@gadeuk/server/database/migrate';
-import { startWorker } from '@gadeuk/server/jobs/worker';
-import { createDevServer } from './create-dev-server';
-import { buildDevConfig } from './dev-config';
-import {
-  createDatabaseIfAbsent,
-  exitUnlessPostgresIsReachable,
-  getDatabaseName,
-  getDevDatabaseUrl,
-} from './dev-database';
-import { createDevDependencies } from './dev-dependencies';
-import { DEV_OPERATOR_KEY, insertDevOperatorKey } from './dev-operator-key';
+import { exitUnlessPortIsFree, readAddressesOrExit } from './dev-addresses';
+import { exitUnlessPostgresIsReachable, getDevDatabaseUrl } from './dev-database';
+import { DEV_OPERATOR_KEY } from './dev-operator-key';
+import { startDevServer } from './start-dev-server';
 
 await exitUnlessPostgresIsReachable();
-const databaseUrl = getDevDatabaseUrl();
-await createDatabaseIfAbsent(getDatabaseName(databaseUrl));
-await migrateDatabase(databaseUrl);
+const addresses = readAddressesOrExit();
+await exitUnlessPortIsFree(addresses, 'PORT');
 
-const host = process.env.HOST || '127.0.0.1';
-const port = Number(process.env.PORT || 4000);
-const publicUrl = `http://${host}:${port}`;
+const { url } = await startDevServer({
+  databaseUrl: getDevDatabaseUrl(),
+  host: addresses.HOST,
+  port: addresses.PORT,
+  previewUrl: `http://${addresses.HOST}:${addresses.PREVIEW_PORT}`,
+});
 
-const dependencies = createDevDependencies(buildDevConfig({ databaseUrl, publicUrl }));
-await insertDevOperatorKey(dependencies);
-const server = await createDevServer(dependencies);
-await startWorker(dependencies);
-await server.listen({ host, port });
-
-console.log(`Operator CLI: API_URL=${publicUrl} OPERATOR_KEY=${DEV_OPERATOR_KEY}`);
+console.log(`Dev console:  ${url}/dev`);
+console.log(`Operator CLI: API_URL=${url} OPERATOR_KEY=${DEV_OPERATOR_KEY}`);

@@ -1,0 +1,3 @@
+export function waitMilliseconds(durationMs) {
+  return new Promise((resolve) => setTimeout(resolve, durationMs));
+}
