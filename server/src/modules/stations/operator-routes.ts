@@ -1,3 +1,4 @@
+import { importReportSchema, MAX_IMPORT_FILE_BYTES } from '@gadeuk/contracts/imports';
 import {
   operatorStationSchema,
   operatorStationsQuerySchema,
@@ -12,6 +13,8 @@ import {
 import { runTransaction } from '../../database/dry-run';
 import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
+import { importFileSchema } from '../../spreadsheet/import-file-schema';
+import { importStations, parseStationFile } from './import/import-stations';
 import { getOperatorStation, listOperatorStations } from './station-queries';
 import { saveStation, updateStation } from './station-updates';
 
@@ -64,5 +67,24 @@ export function registerOperatorRoutes(api: Api, { database, clock }: Dependenci
       runTransaction(database, query, (transaction) =>
         updateStation(transaction, params.id, body, clock.getTime()),
       ),
+  });
+
+  api.post('/operator/stations/import', {
+    config: { audience: 'operator' },
+    bodyLimit: MAX_IMPORT_FILE_BYTES,
+    schema: {
+      summary: 'Import stations and prices from a CSV, .xls or .xlsx file',
+      consumes: ['application/octet-stream'],
+      querystring: dryRunQuerySchema,
+      body: importFileSchema,
+      response: { 200: importReportSchema },
+    },
+    handler: async ({ query, body }) => {
+      // Parsing needs no lock, so it precedes the transaction.
+      const stationFile = await parseStationFile(body);
+      return runTransaction(database, query, (transaction) =>
+        importStations(transaction, stationFile, clock.getTime()),
+      );
+    },
   });
 }
