@@ -1,12 +1,13 @@
 import type { Settings, SettingsUpdate } from '@gadeuk/contracts/settings';
 import type { Database } from '../../database/connection';
+import { createNotFoundError } from '../../http/problem-error';
 
 export function getSettings(database: Database, userId: string): Promise<Settings> {
   return database
     .selectFrom('userSettings')
     .selectAll()
     .where('userId', '=', userId)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(() => createNotFoundError('User', userId));
 }
 
 export function updateSettings(
@@ -20,5 +21,5 @@ export function updateSettings(
     .set(update)
     .where('userId', '=', userId)
     .returningAll()
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(() => createNotFoundError('User', userId));
 }

@@ -55,6 +55,14 @@ export async function lockUser(transaction: Transaction, userId: string): Promis
   return user;
 }
 
+export async function markUserDormant(transaction: Transaction, userId: string): Promise<void> {
+  await transaction
+    .updateTable('users')
+    .set({ status: 'dormant' })
+    .where('id', '=', userId)
+    .execute();
+}
+
 export function assertRequiredConsents(user: UserRow): void {
   if (!hasRequiredConsents(user.consents)) {
     throw new ProblemError('consent_required', 'terms, privacy and isAge14OrOver must be granted');

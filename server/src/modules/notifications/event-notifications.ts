@@ -17,12 +17,13 @@ async function notifyNextBatch(
   event: StartedEvent,
   now: Date,
 ): Promise<boolean> {
-  const { lastUserId } = await transaction
+  const { lastUserId, completedAt } = await transaction
     .selectFrom('eventAnnouncements')
-    .select('lastUserId')
+    .select(['lastUserId', 'completedAt'])
     .where('eventId', '=', event.eventId)
     .forUpdate()
     .executeTakeFirstOrThrow();
+  if (completedAt) return true;
 
   const { rows } = await sql<{ id: string }>`
     with batch as (
@@ -39,7 +40,7 @@ async function notifyNextBatch(
   const lastUser = rows[0];
   await transaction
     .updateTable('eventAnnouncements')
-    .set(lastUser ? { lastUserId: lastUser.id } : { completedAt: now })
+    .set(lastUser ? { lastUserId: lastUser.id } : { lastUserId: sql`default`, completedAt: now })
     .where('eventId', '=', event.eventId)
     .execute();
   return lastUser === undefined;
