@@ -9,6 +9,7 @@ import {
   wonSchema,
 } from './primitives';
 import { countDaysBetween } from './seoul-time';
+import { phoneSchema } from './verification';
 
 const MAX_SETTLEMENT_DAY_COUNT = 366;
 
@@ -16,7 +17,7 @@ const reportDateSchema = dateSchema.regex(/^2/, 'must be in the years 2000 to 29
 
 /** `GET /operator/payments`, newest first. */
 export const paymentSearchQuerySchema = z.object({
-  phone: createTextSchema(30).optional(),
+  phone: phoneSchema.optional(),
   last4: z
     .string()
     .regex(/^\d{4}$/, 'must be 4 digits')
@@ -63,6 +64,13 @@ export const operatorPaymentDetailSchema = operatorPaymentSchema.extend({
   gatewayPayment: gatewayPaymentSchema.nullable(),
 });
 export type OperatorPaymentDetail = z.infer<typeof operatorPaymentDetailSchema>;
+
+/** `:id` of `/operator/orders`: an order's ID, or its `orderNumber` with or without the hyphen. */
+export const operatorOrderParamsSchema = z.object({
+  id: z.union([uuidSchema, z.string().regex(/^\d{6}-?\d{4,15}$/)], {
+    error: 'must be an order ID or an order number such as 270108-0042',
+  }),
+});
 
 /** `POST /operator/orders/:id/refund` and `POST /operator/orders/:id/write-off` */
 export const operatorReasonSchema = z.object({ reason: createTextSchema(200) });

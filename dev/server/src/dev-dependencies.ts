@@ -6,6 +6,7 @@ import { createLogger } from '@gadeuk/server/logger';
 import { FakeClock } from './fakes/fake-clock';
 import { FakeOAuthProvider } from './fakes/fake-oauth-provider';
 import { FakePaymentGateway } from './fakes/fake-payment-gateway';
+import { PostgresGatewayStore } from './fakes/fake-payment-gateway-store';
 import { FakePurchaseVerifier } from './fakes/fake-purchase-verifier';
 import { FakeSmsGateway } from './fakes/fake-sms-gateway';
 
@@ -17,12 +18,13 @@ export interface DevDependencies extends Dependencies {
 }
 
 export function createDevDependencies(config: ServerConfig): DevDependencies {
+  const database = connectToDatabase(config);
   return {
     config,
-    database: connectToDatabase(config),
+    database,
     logger: createLogger('warn'),
     clock: new FakeClock(),
-    paymentGateway: new FakePaymentGateway(),
+    paymentGateway: new FakePaymentGateway({ store: new PostgresGatewayStore(database), config }),
     smsGateway: new FakeSmsGateway(),
     purchaseVerifier: new FakePurchaseVerifier(),
     oauthProviders: Object.fromEntries(

@@ -1,0 +1,116 @@
+import { convertToLitres } from '@gadeuk/contracts/fuel';
+import { type FuelOrder, isActiveOrderStatus, type OrderStatus } from '@gadeuk/contracts/orders';
+import type { PosReceipt, PumpPreset } from '@gadeuk/contracts/pos';
+import { getSeoulDate } from '@gadeuk/contracts/seoul-time';
+import type { StationSummary } from '@gadeuk/contracts/stations';
+import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
+import type { Database } from '../../database/connection';
+import type { DB, Orders } from '../../database/tables.generated';
+import { buildCurrentStatusExpression } from './order-status';
+
+export type OrderRow = Selectable<Orders>;
+
+export type OrderDetailRow = OrderRow &
+  Pick<
+    FuelOrder,
+    'station' | 'paymentMethodId' | 'paymentMethod' | 'paymentStatus' | 'approvalNumber'
+  > & {
+    /** Unlike `status`, this is `expired` as soon as `expiresAt` has passed. */
+    currentStatus: OrderStatus;
+    settledAt: Date | null;
+  };
+
+export const stationSummaryExpression = sql<StationSummary>`json_build_object(
+  'id', stations.id, 'name', stations.name, 'brand', brand, 'lat', lat, 'lng', lng,
+  'address', address, 'isSelf', is_self, 'hasCarWash', has_car_wash,
+  'businessNumber', business_number
+)`;
+
+const paymentMethodExpression = sql<FuelOrder['paymentMethod']>`json_build_object(
+  'kind', kind, 'label', label, 'last4', last4
+)`;
+
+/** Orders with everything that their responses show, in one statement. */
+export function selectOrderDetails(
+  database: Database,
+  now: Date,
+): SelectQueryBuilder<DB, 'orders' | 'stations' | 'payments' | 'paymentMethods', OrderDetailRow> {
+  return database
+    .selectFrom('orders')
+    .innerJoin('stations', 'stations.id', 'orders.stationId')
+    .innerJoin('payments', 'payments.id', 'orders.paymentId')
+    .innerJoin('paymentMethods', 'paymentMethods.id', 'payments.paymentMethodId')
+    .selectAll('orders')
+    .select([
+      buildCurrentStatusExpression(now).as('currentStatus'),
+      stationSummaryExpression.as('station'),
+      paymentMethodExpression.as('paymentMethod'),
+      'payments.status as paymentStatus',
+      'paymentMethodId',
+      'approvalNumber',
+      'settledAt',
+    ]);
+}
+
+/** `YYMMDD-` and the sequence number, such as `270108-0042`. */
+export function formatOrderNumber({ createdAt, sequenceNumber }: OrderRow): string {
+  const date = getSeoulDate(createdAt).slice(2).replaceAll('-', '');
+  return `${date}-${String(sequenceNumber).padStart(4, '0')}`;
+}
+
+function serializeLitres(volumeMillilitres: number | null): number | null {
+  return volumeMillilitres === null ? null : convertToLitres(volumeMillilitres);
+}
+
+export function serializePumpPreset(row: OrderRow): PumpPreset {
+  return {
+    orderId: row.id,
+    status: row.status,
+    fuelType: row.fuelType,
+    requestedAmount: row.requestedAmount,
+    requestedLitres: serializeLitres(row.requestedMillilitres),
+    fullTank: row.fullTank,
+    pumpId: row.pumpId,
+  };
+}
+
+export function serializePosReceipt(row: OrderRow): PosReceipt {
+  return {
+    ...serializePumpPreset(row),
+    orderNumber: formatOrderNumber(row),
+    litres: serializeLitres(row.volumeMillilitres),
+    unitPrice: row.unitPrice,
+    grossAmount: row.grossAmount,
+    discountLines: row.discountLines,
+    charged: row.charged,
+    shortfallAmount: row.shortfallAmount,
+    pointsEarned: row.pointsEarned,
+    endedAt: row.endedAt?.toISOString() ?? null,
+  };
+}
+
+export function serializeOrder(row: OrderDetailRow): FuelOrder {
+  const { orderId, ...receipt } = serializePosReceipt(row);
+  const status = row.currentStatus;
+  const expiresAt = row.expiresAt.toISOString();
+  return {
+    ...receipt,
+    id: orderId,
+    userId: row.userId,
+    stationId: row.stationId,
+    station: row.station,
+    status,
+    reservationCode: isActiveOrderStatus(status) ? row.reservationCode : null,
+    discountLines: row.discountLines,
+    estimatedCharge: row.estimatedCharge,
+    paymentMethodId: row.paymentMethodId,
+    paymentMethod: row.paymentMethod,
+    paymentStatus: row.paymentStatus,
+    approvalNumber: row.approvalNumber,
+    createdAt: row.createdAt.toISOString(),
+    expiresAt,
+    endedAt: status === 'expired' ? expiresAt : receipt.endedAt,
+    settledAt: row.settledAt?.toISOString() ?? null,
+    refundedAt: row.refundedAt?.toISOString() ?? null,
+  };
+}
