@@ -46,8 +46,10 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
       await runMigrations({ connectionString: databaseUrl, logger: new Logger(() => () => {}) });
       const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
       const { error } = await new Migrator({ db: database, provider }).migrateToLatest();
-      if (error) throw new Error('Database migration failed', { cause: error });
+      if (error) throw error;
     });
+  } catch (error) {
+    throw new Error('Cannot migrate the database at DATABASE_URL', { cause: error });
   } finally {
     await database.destroy();
   }

@@ -10,21 +10,28 @@ declare module 'fastify' {
   }
 }
 
+/** A body that no schema validated can hold anything, and the handler does not read it. */
+function getAcceptedBody({ routeOptions, body }: FastifyRequest): unknown {
+  return routeOptions.schema?.body ? body : undefined;
+}
+
+/** A grant also takes `dryRun` in its body. */
+function isDryRun(request: FastifyRequest): boolean {
+  const inputs = [request.query, getAcceptedBody(request)] as ({ dryRun?: unknown } | undefined)[];
+  return inputs.some((input) => input?.dryRun === true);
+}
+
 /**
  * Logs every operator mutation of `api`. The entry is committed before the handler runs and gets
  * its outcome afterwards, so that not even a crash leaves a change without an entry.
  */
 export function registerAuditHooks(api: Api, { database, clock }: Dependencies): void {
   async function recordRequest(request: FastifyRequest): Promise<void> {
-    if ((request.query as { dryRun?: unknown }).dryRun === true) return;
+    if (isDryRun(request)) return;
     request.auditEntryId = await startAuditEntry(database, {
       operatorKeyId: request.operatorKeyId,
       action: getMethodAndPath(request),
-      // A body that no schema validated can hold anything, and the handler does not read it.
-      body:
-        request.routeOptions.schema?.body || Buffer.isBuffer(request.body)
-          ? request.body
-          : undefined,
+      body: getAcceptedBody(request),
       createdAt: clock.getTime(),
     });
   }

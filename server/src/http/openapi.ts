@@ -4,6 +4,9 @@ import { problemSchema } from '@gadeuk/contracts/problems';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import type { Api } from './api';
 
+const DOCS_CONTENT_SECURITY_POLICY =
+  "default-src 'self'; img-src 'self' data:; style-src 'self' 'unsafe-inline'; frame-ancestors 'none'";
+
 const PROBLEM_RESPONSE = {
   description: 'An RFC 9457 problem with a stable `code`',
   content: { 'application/problem+json': { schema: problemSchema } },
@@ -40,6 +43,10 @@ export async function registerOpenApi(api: Api): Promise<void> {
     },
     transformObject: jsonSchemaTransformObject,
   });
-  await api.register(swaggerUi, { routePrefix: '/docs', theme: { title: 'Gadeuk API' } });
+  await api.register(swaggerUi, {
+    routePrefix: '/docs',
+    staticCSP: DOCS_CONTENT_SECURITY_POLICY,
+    theme: { title: 'Gadeuk API' },
+  });
   api.get('/openapi.json', { schema: { hide: true } }, () => api.swagger());
 }
