@@ -16,6 +16,11 @@ const ATTRIBUTION = [
   'Other region centers and well-known places: model-written and approximate.',
 ];
 
+const FORMER_DISTRICT_NAMES: Record<string, string[]> = {
+  '인천 제물포구': ['중구', '동구'],
+  '인천 서해구': ['서구'],
+};
+
 const regionCenters = readRegionCenters();
 const settlements = readSettlements();
 
@@ -58,7 +63,7 @@ function listDistricts(): GazetteerPlace[] {
         region: region.slice(0, separatorIndex),
         kind: 'district',
         ...center,
-        aliases: [],
+        aliases: FORMER_DISTRICT_NAMES[region] ?? [],
       };
     });
 }

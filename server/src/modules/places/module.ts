@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../server-module';
+import { registerPlaceRoutes } from './place-routes';
 
-export const placesModule: ServerModule = {};
+export const placesModule: ServerModule = { routes: [registerPlaceRoutes] };
