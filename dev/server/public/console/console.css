@@ -58,6 +58,11 @@ select {
   font: inherit;
   text-overflow: ellipsis;
 }
+select {
+  padding-right: 32px;
+  background: var(--background) url('chevron.svg') right 12px center no-repeat;
+  appearance: none;
+}
 ::placeholder {
   color: var(--text-muted);
   font-size: 15px;
@@ -154,5 +159,6 @@ form.row .button {
 .sms-list li {
   padding: 10px 14px;
   border-radius: 4px 16px 16px;
+  word-break: keep-all;
   background: var(--tint);
 }

@@ -2,8 +2,22 @@ import type { Database } from '@gadeuk/server/database/connection';
 import type { Api } from '@gadeuk/server/http/api';
 import type { DevDependencies } from '../dev-dependencies';
 import { DEV_OPERATOR_KEY } from '../dev-operator-key';
+import {
+  TEST_CARD_NUMBERS,
+  TEST_TOKENS,
+  type TestToken,
+} from '../fakes/fake-payment-gateway-cards';
 import { YEOKSAM_STATION } from '../seed/featured-stations';
 import { TEST_MEMBERSHIP_CARDS } from '../seed/membership-cards';
+
+const TEST_TOKEN_DESCRIPTIONS: Record<TestToken, string> = {
+  tok_approve: 'Approved',
+  tok_insufficient_funds: 'Insufficient funds',
+  tok_card_declined: 'Declined',
+  tok_timeout: 'Timeout',
+  tok_late_approval: 'Late approval',
+  tok_capture_retry: 'Capture fails twice',
+};
 
 interface Reservation {
   id: string;
@@ -61,7 +75,10 @@ export function registerConsoleRoutes(
     operatorKey: DEV_OPERATOR_KEY,
     defaultStationId: YEOKSAM_STATION.id,
     membershipCards: TEST_MEMBERSHIP_CARDS,
-    paymentCards: [],
+    paymentCards: TEST_TOKENS.map((token) => ({
+      number: TEST_CARD_NUMBERS[token],
+      description: TEST_TOKEN_DESCRIPTIONS[token],
+    })),
   }));
 
   server.get('/dev/activity', async () => {

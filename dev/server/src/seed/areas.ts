@@ -86,7 +86,7 @@ const CITIES = [
   { region: '경기 평택시', name: '평택', lat: 36.998, lng: 127.109 },
   { region: '경기 의정부시', name: '의정부', lat: 37.738, lng: 127.034 },
   { region: '경기 파주시', name: '파주', lat: 37.76, lng: 126.78 },
-  { region: '경기 수원시 권선구', name: '수원', lat: 37.262, lng: 126.965 },
+  { region: '경기 수원시 권선구', name: '수원', lat: 37.267, lng: 126.965 },
   { region: '경기 김포시', name: '김포', lat: 37.66, lng: 126.625 },
   { region: '경기 안산시 단원구', name: '안산', lat: 37.319, lng: 126.805 },
   { region: '경기 이천시', name: '이천', lat: 37.272, lng: 127.435 },

@@ -41,6 +41,8 @@ const NAME_WORDS =
   );
 
 function generatePosition(random: SeededRandom, area: Area, stations: Coordinates[]): Coordinates {
+  const maxLatDifference = (area.radiusMeters + MIN_STATION_SPACING_METERS) / METERS_PER_DEGREE.lat;
+  const nearbyStations = stations.filter(({ lat }) => Math.abs(lat - area.lat) < maxLatDifference);
   const generateCoordinate = (axis: keyof Coordinates): number => {
     const offsetMeters = random.generateInteger(-area.radiusMeters, area.radiusMeters);
     return Number((area[axis] + offsetMeters / METERS_PER_DEGREE[axis]).toFixed(5));
@@ -53,7 +55,7 @@ function generatePosition(random: SeededRandom, area: Area, stations: Coordinate
     if (
       isWithin(area.radiusMeters, area) &&
       !isWithin(MIN_PREVIEW_DISTANCE_METERS, PREVIEW_LOCATION) &&
-      !stations.findLast((station) => isWithin(MIN_STATION_SPACING_METERS, station))
+      !nearbyStations.some((station) => isWithin(MIN_STATION_SPACING_METERS, station))
     ) {
       return position;
     }

@@ -1,7 +1,7 @@
 import { convertToMillilitres } from '@gadeuk/contracts/fuel';
 import { FULL_TANK_AMOUNT, RESERVATION_DURATION_MS } from '@gadeuk/contracts/orders';
 import { getAvailableDiscounts } from '@gadeuk/server/modules/benefits/available-discounts';
-import { addPointEntry } from '@gadeuk/server/modules/benefits/points';
+import { consumeDiscounts, restoreDiscounts } from '@gadeuk/server/modules/benefits/discount-usage';
 import {
   calculateOrderPrice,
   type OrderPrice,
@@ -143,42 +143,6 @@ async function insertOrder(context: SeedContext, payer: Payer, order: PricedOrde
     .execute();
 }
 
-async function updateBenefits(
-  { transaction }: SeedContext,
-  userId: string,
-  order: PricedOrder,
-): Promise<void> {
-  const { discountLines, pointsEarned } = order.finalPrice;
-  const entry = { userId, description: order.station.name, createdAt: order.endedAt };
-  if (order.refundedAt) {
-    await addPointEntry(transaction, { ...entry, type: 'earned', amount: pointsEarned });
-    await addPointEntry(transaction, {
-      ...entry,
-      type: 'reversed',
-      amount: -pointsEarned,
-      createdAt: order.refundedAt,
-    });
-    return;
-  }
-  for (const { source, discountId, amount } of discountLines) {
-    if (source === 'membership')
-      await transaction
-        .updateTable('membershipCards')
-        .set((builder) => ({ usedBenefit: builder('usedBenefit', '+', amount) }))
-        .where('id', '=', discountId)
-        .execute();
-    if (source === 'coupon')
-      await transaction
-        .updateTable('coupons')
-        .set({ remaining: 0 })
-        .where('id', '=', discountId)
-        .execute();
-    if (source === 'points')
-      await addPointEntry(transaction, { ...entry, type: 'redeemed', amount: -amount });
-  }
-  await addPointEntry(transaction, { ...entry, type: 'earned', amount: pointsEarned });
-}
-
 /** Prices the order with the discounts that the user holds, then stores it and consumes them. */
 export async function insertPastOrder(
   context: SeedContext,
@@ -187,5 +151,9 @@ export async function insertPastOrder(
 ): Promise<void> {
   const order = await priceOrder(context, payer.userId, pastOrder);
   await insertOrder(context, payer, order);
-  if (order.paymentStatus !== 'voided') await updateBenefits(context, payer.userId, order);
+  if (order.paymentStatus === 'voided') return;
+
+  const usage = { ...order.finalPrice, userId: payer.userId, stationName: order.station.name };
+  await consumeDiscounts(context.transaction, usage, order.endedAt);
+  if (order.refundedAt) await restoreDiscounts(context.transaction, usage, order.refundedAt);
 }

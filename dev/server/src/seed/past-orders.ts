@@ -53,7 +53,7 @@ export const GOLD_CARD_ORDERS: PastOrder[] = [
   { daysAgo: 25, litres: 41, station: SEOLLEUNG_STATION },
   { daysAgo: 20, litres: 42.9, fullTank: true },
   { daysAgo: 15, litres: 35 },
-  { daysAgo: 10, litres: 38, pointsToRedeem: 1_897 },
+  { daysAgo: 10, litres: 38, pointsToRedeem: 1_893 },
   { daysAgo: 6, litres: 30 },
   { daysAgo: 4, litres: 30, station: SEOLLEUNG_STATION, paymentStatus: 'voided' },
   { daysAgo: 3, litres: 40, station: SEOLLEUNG_STATION },

@@ -15,6 +15,20 @@ async function isSeeded({ transaction }: SeedContext): Promise<boolean> {
   return station !== undefined;
 }
 
+/** The gateway refunds only the payments in its own ledger. */
+async function recordPaymentsInGateway({
+  transaction,
+  paymentGateway,
+}: SeedContext): Promise<void> {
+  const payments = await transaction
+    .selectFrom('payments')
+    .select(['id as reference', 'userId as customerId', 'authorizedAmount', 'capturedAmount'])
+    .where('status', '=', 'captured')
+    .$narrowType<{ capturedAmount: number }>()
+    .execute();
+  await paymentGateway.recordCapturedPayments(payments);
+}
+
 /** Inserts the sample data once. One transaction, so an interrupted run inserts nothing. */
 export function seedDatabase({
   database,
@@ -31,5 +45,6 @@ export function seedDatabase({
     await insertUnlinkedCards(context);
     await insertEvents(context);
     await insertTestUsers(context);
+    await recordPaymentsInGateway(context);
   });
 }
