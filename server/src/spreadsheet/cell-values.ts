@@ -3,6 +3,9 @@ const NUMBER_PATTERN = /^[+-]?(\d+|\d{1,3}([,' ]\d{3})+)(\.\d+)?(e[+-]?\d+)?$/i;
 /** `37,5006`. With exactly three decimals the comma would be a thousands separator. */
 const DECIMAL_COMMA_PATTERN = /^[+-]?\d+,(\d{1,2}|\d{4,})$/;
 
+/** Format characters, except the zero-width joiner of emoji sequences. */
+const INVISIBLE_PATTERN = /(?!\u200d)\p{Cf}/gu;
+
 const TRUE_PATTERN = /^(y|yes|t|true|1|o|○|예|네|유|있음)$/i;
 const FALSE_PATTERN = /^(n|no|f|false|0|x|×|아니오|아니요|무|없음)$/i;
 
@@ -24,7 +27,7 @@ export function parseBooleanCell(text: string): boolean | undefined {
 export function normalizeCellText(text: string): string {
   return text
     .normalize('NFC')
-    .replace(/\p{Cf}/gu, '')
+    .replace(INVISIBLE_PATTERN, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 }

@@ -25,6 +25,8 @@ export function registerStationSearchRoutes(api: Api, { database, clock }: Depen
       querystring: stationsQuerySchema,
       response: { 200: createListSchema(nearbyStationSchema) },
     },
+    // The index holds only public fields, and validating each item costs more than the search.
+    serializerCompiler: () => JSON.stringify,
     handler: async ({ userId, query }) => ({
       items: await listNearestStations(dependencies, userId, query),
     }),

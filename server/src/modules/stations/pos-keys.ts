@@ -36,7 +36,8 @@ function generatePosKey(station: { id: string; name: string }): IssuedPosKey {
     id: randomUUID(),
     stationId: station.id,
     stationName: station.name,
-    key: generateToken(),
+    // The prefix keeps a key from starting with `-`, which a spreadsheet reads as a formula.
+    key: `pos_${generateToken()}`,
   };
 }
 

@@ -18,8 +18,9 @@ const PROVINCE_ALIASES = new Map([
 ]);
 /** A space inside a road name, as in `축항대로 212번길`. */
 const ROAD_NAME_SPACE_PATTERN = /(?<=[로길]) (?=\d+ ?[가-힣]{0,2}길)|(?<=\d) (?=번?길)/g;
+/** Road and building number. The numbers in `을지로3가` and `언주로30길` belong to the name. */
 const ROAD_ADDRESS_PATTERN =
-  /(?:^| )(\S+(?:로|길|거리)) ?(?:지하 ?)?(\d+(?:-\d+)?)(?!\d|[가-힣]{0,2}길)/;
+  /(?:^| )(\S+(?:로|길|거리)) ?(?:지하 ?)?(\d+(?:-\d+)?)(?![\d가]|[가-힣]{0,2}길)/;
 /** A 구, 읍 or 면 with no space before the road name, as in `지도읍봉리길`. */
 const ATTACHED_AREA_PATTERN = /^(?:[가-힣]{2,4}?[구읍면])+(?=[가-힣]{2}.)/;
 
