@@ -19,7 +19,7 @@ export function registerGrantRoutes(api: Api, dependencies: Dependencies): void 
     config: { audience: 'operator' },
     schema: {
       summary: 'Grant a fuel coupon to a user or an audience',
-      querystring: dryRunQuerySchema,
+      querystring: dryRunQuerySchema.strict(),
       body: couponGrantSchema,
       response: { 201: couponGrantResultSchema },
     },
@@ -36,7 +36,7 @@ export function registerGrantRoutes(api: Api, dependencies: Dependencies): void 
     config: { audience: 'operator' },
     schema: {
       summary: 'Grant a wash coupon to a user or an audience',
-      querystring: dryRunQuerySchema,
+      querystring: dryRunQuerySchema.strict(),
       body: washCouponGrantSchema,
       response: { 201: washCouponGrantResultSchema },
     },
@@ -53,7 +53,7 @@ export function registerGrantRoutes(api: Api, dependencies: Dependencies): void 
     config: { audience: 'operator' },
     schema: {
       summary: 'Grant points to a user or an audience',
-      querystring: dryRunQuerySchema,
+      querystring: dryRunQuerySchema.strict(),
       body: pointGrantSchema,
       response: { 201: grantResultSchema },
     },
