@@ -71,7 +71,6 @@ export const cardIssueResultSchema = z.object({
   cardCount: z.int(),
   items: z.array(z.object({ number: z.string(), pin: z.string() })),
 });
-export type CardIssueResult = z.infer<typeof cardIssueResultSchema>;
 
 export const cardLookupRequestSchema = z.object({ barcodeValue: createTextSchema(64) });
 

@@ -6,7 +6,7 @@ import type { MembershipCards } from '../../database/tables.generated';
 import { ProblemError } from '../../http/problem-error';
 import { grantWashCoupon } from '../car-wash/wash-coupons';
 
-export type CardRow = Selectable<MembershipCards>;
+type CardRow = Selectable<MembershipCards>;
 
 export function isCardExpired(card: CardRow, now: Date): boolean {
   return card.expiry < getSeoulDate(now);
