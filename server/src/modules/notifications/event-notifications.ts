@@ -11,23 +11,29 @@ interface StartedEvent {
   endAt: Date;
 }
 
-/** Notifies the users after the stored position and advances it. Returns whether none is left. */
+/** Notifies the users after the stored position and advances it. Returns whether to continue. */
 async function notifyNextBatch(
   transaction: Transaction,
   event: StartedEvent,
   now: Date,
 ): Promise<boolean> {
-  const { lastUserId, completedAt } = await transaction
+  const announcement = await transaction
     .selectFrom('eventAnnouncements')
-    .select(['lastUserId', 'completedAt'])
+    .select('lastUserId')
     .where('eventId', '=', event.eventId)
+    .where('completedAt', 'is', null)
     .forUpdate()
-    .executeTakeFirstOrThrow();
-  if (completedAt) return true;
+    // An overlapping run returns instead of waiting, so that it does not occupy a worker.
+    .skipLocked()
+    .executeTakeFirst();
+  if (!announcement) return false;
 
   const { rows } = await sql<{ id: string }>`
     with batch as (
-      select id, status, consents from users where id > ${lastUserId} order by id limit ${BATCH_SIZE}
+      select id, status, consents from users
+      where id > ${announcement.lastUserId}
+      order by id
+      limit ${BATCH_SIZE}
     ), inserted as (
       insert into notifications (user_id, type, deduplication_key, params, created_at)
       select id, 'event', ${event.eventId}, ${JSON.stringify(event)}, ${now}
@@ -43,7 +49,7 @@ async function notifyNextBatch(
     .set(lastUser ? { lastUserId: lastUser.id } : { lastUserId: sql`default`, completedAt: now })
     .where('eventId', '=', event.eventId)
     .execute();
-  return lastUser === undefined;
+  return lastUser !== undefined;
 }
 
 async function createEventNotifications({ database, clock }: Dependencies): Promise<void> {
@@ -64,9 +70,9 @@ async function createEventNotifications({ database, clock }: Dependencies): Prom
       .values({ eventId: event.eventId })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
-    let isComplete = false;
-    while (!isComplete) {
-      isComplete = await database
+    let hasNextBatch = true;
+    while (hasNextBatch) {
+      hasNextBatch = await database
         .transaction()
         .execute((transaction) => notifyNextBatch(transaction, event, clock.getTime()));
     }
