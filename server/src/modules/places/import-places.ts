@@ -101,18 +101,13 @@ async function planImport(
 
 async function savePlaces(transaction: Transaction, places: StoredPlace[]): Promise<void> {
   for await (const batch of iterateBatches(places)) {
-    await transaction
-      .insertInto('importedPlaces')
-      .values(batch)
-      .onConflict((conflict) =>
-        conflict.column('id').doUpdateSet(({ ref }) => ({
-          kind: ref('excluded.kind'),
-          lat: ref('excluded.lat'),
-          lng: ref('excluded.lng'),
-          aliases: ref('excluded.aliases'),
-        })),
-      )
-      .execute();
+    // One JSON parameter allocates far less than one parameter per value.
+    await sql`
+      insert into imported_places
+      select * from json_populate_recordset(null::imported_places, ${JSON.stringify(batch)})
+      on conflict (id) do update set
+        kind = excluded.kind, lat = excluded.lat, lng = excluded.lng, aliases = excluded.aliases
+    `.execute(transaction);
   }
 }
 
