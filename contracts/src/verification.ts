@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createDigitsSchema } from './digits';
 import { createTextSchema, dateTimeSchema } from './primitives';
 
 export const VERIFICATION_CODE_LENGTH = 6;
@@ -42,11 +43,5 @@ export const verificationSendResponseSchema = z.object({
 export type VerificationSendResponse = z.infer<typeof verificationSendResponseSchema>;
 
 export const verificationConfirmRequestSchema = z.object({
-  code: z
-    .string()
-    .overwrite(removeSeparators)
-    .refine(
-      (code) => code.length === VERIFICATION_CODE_LENGTH && /^\d+$/.test(code),
-      `must have ${VERIFICATION_CODE_LENGTH} digits`,
-    ),
+  code: createDigitsSchema(VERIFICATION_CODE_LENGTH),
 });
