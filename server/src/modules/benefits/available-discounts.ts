@@ -1,6 +1,6 @@
 import { type DiscountLine, sumDiscountLines } from '@gadeuk/contracts/orders';
 import { getSeoulDate } from '@gadeuk/contracts/seoul-time';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { AvailableDiscounts, PricingCard, PricingCoupon } from '../pricing/pricing-input';
 
@@ -11,7 +11,7 @@ interface DiscountQuery {
   completingOrder?: { id: string; createdAt: Date };
 }
 
-interface DiscountSnapshot {
+export interface DiscountSnapshot {
   cards: PricingCard[];
   coupons: (PricingCoupon & { remaining: number | null })[];
   pointBalance: number;
@@ -19,12 +19,13 @@ interface DiscountSnapshot {
 }
 
 /** One statement reads one snapshot, so a concurrent completion is never counted twice. */
-async function readDiscountSnapshot(
-  database: Database,
-  { userId, now, completingOrder }: DiscountQuery,
-): Promise<DiscountSnapshot> {
+export function buildDiscountSnapshotQuery({
+  userId,
+  now,
+  completingOrder,
+}: DiscountQuery): RawBuilder<DiscountSnapshot> {
   const date = getSeoulDate(completingOrder?.createdAt ?? now);
-  const { rows } = await sql<DiscountSnapshot>`
+  return sql<DiscountSnapshot>`
     select
       array(
         select json_build_object(
@@ -48,19 +49,15 @@ async function readDiscountSnapshot(
         from orders
         where user_id = ${userId} and id is distinct from ${completingOrder?.id ?? null}
           and status in ('reserved', 'fueling') and (status = 'fueling' or expires_at > ${now})
-      ) as reserved_lines`.execute(database);
-  return rows[0]!;
+      ) as reserved_lines`;
 }
 
-/** The user's valid cards, coupons and points, less the lines of their active orders. */
-export async function getAvailableDiscounts(
-  database: Database,
-  query: DiscountQuery,
-): Promise<AvailableDiscounts> {
-  const { cards, coupons, pointBalance, reservedLines } = await readDiscountSnapshot(
-    database,
-    query,
-  );
+export function subtractReservedLines({
+  cards,
+  coupons,
+  pointBalance,
+  reservedLines,
+}: DiscountSnapshot): AvailableDiscounts {
   const findReservedLines = (discountId: string): DiscountLine[] =>
     reservedLines.filter((line) => line.discountId === discountId);
 
@@ -77,4 +74,13 @@ export async function getAvailableDiscounts(
     ),
     pointBalance: Math.max(0, pointBalance - sumDiscountLines(findReservedLines('points'))),
   };
+}
+
+/** The user's valid cards, coupons and points, less the lines of their active orders. */
+export async function getAvailableDiscounts(
+  database: Database,
+  query: DiscountQuery,
+): Promise<AvailableDiscounts> {
+  const { rows } = await buildDiscountSnapshotQuery(query).execute(database);
+  return subtractReservedLines(rows[0]!);
 }
