@@ -2,7 +2,7 @@
 import { fork } from 'node:child_process';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { exitUnlessPortIsFree, readAddressesOrExit } from './dev-addresses';
+import { DEFAULT_HOST, exitUnlessPortIsFree, readAddressesOrExit } from './dev-addresses';
 import { exitUnlessPostgresIsReachable } from './dev-database';
 
 const EXPO_PROJECT_DIRECTORY = path.join(import.meta.dirname, '../../mobile/');
@@ -13,9 +13,12 @@ const addresses = readAddressesOrExit();
 await exitUnlessPortIsFree(addresses, 'PORT');
 await exitUnlessPortIsFree(addresses, 'PREVIEW_PORT');
 
+const hostFlag = addresses.HOST === DEFAULT_HOST ? '--localhost' : '--lan';
+const expoArguments = ['start', '--dev-client', hostFlag, '--port', String(addresses.PREVIEW_PORT)];
+
 const childProcesses = {
   'The dev server': fork(path.join(import.meta.dirname, 'main.ts')),
-  Expo: fork(EXPO_CLI_PATH, ['start', '--dev-client', '--port', String(addresses.PREVIEW_PORT)], {
+  Expo: fork(EXPO_CLI_PATH, expoArguments, {
     cwd: EXPO_PROJECT_DIRECTORY,
     // Without this, Expo and its workers would inherit the tsx loader.
     execArgv: [],

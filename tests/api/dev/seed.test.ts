@@ -1,5 +1,6 @@
 import { PROVIDERS } from '@gadeuk/contracts/accounts';
 import { type FuelOrder, sumDiscountLines } from '@gadeuk/contracts/orders';
+import type { PaymentMethod } from '@gadeuk/contracts/payments';
 import { dropDatabase } from '@gadeuk/dev-server/dev-database';
 import { afterAll, beforeAll, describe, expect, inject, it } from 'vitest';
 import type { ApiClient } from '../../support/api-client';
@@ -151,7 +152,8 @@ describe('the other logins', () => {
 
   it('approves the second card of declined', async () => {
     const api = await server.signIn('declined', 'payco');
-    const [, secondCard] = (await api.get('/payment-methods')).body.items;
+    const { items } = (await api.get('/payment-methods')).body;
+    const secondCard = items.find(({ isDefault }: PaymentMethod) => !isDefault);
 
     const { body } = await api.post('/orders', {
       ...ORDER_REQUEST,

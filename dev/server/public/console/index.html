@@ -44,7 +44,7 @@
                 id="station-search"
                 type="search"
                 aria-label="Search stations"
-                placeholder="Search by name"
+                placeholder="Find station"
               />
             </fieldset>
             <div class="pump-display">
