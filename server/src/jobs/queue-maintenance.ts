@@ -28,7 +28,7 @@ export const deleteFailedJobsJob: ScheduledJob = {
     await sql`
       select 1 from graphile_worker.complete_jobs(array(
         select id from graphile_worker.jobs
-        where attempts >= max_attempts and created_at < now() - interval '30 days'
+        where attempts >= max_attempts and run_at < now() - interval '30 days'
       ))`.execute(database);
   },
 };

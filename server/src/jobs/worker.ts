@@ -6,6 +6,7 @@ import {
   type RunnerOptions,
   type TaskList,
 } from 'graphile-worker';
+import { isDatabaseUnavailable } from '../database/is-database-unavailable';
 import type { Dependencies } from '../dependencies';
 import { SERVER_MODULES } from '../module-list';
 import { createUnlockAbandonedJobsJob, deleteFailedJobsJob } from './queue-maintenance';
@@ -35,16 +36,31 @@ export function buildWorkerOptions(dependencies: Dependencies): RunnerOptions {
   };
 }
 
-export function startWorker(dependencies: Dependencies): Promise<Runner> {
+/**
+ * graphile-worker does not await the query that records a job's outcome, so a dropped connection
+ * would end the process. The job stays locked instead, until `unlockAbandonedJobs` frees it.
+ */
+function handleOutcomeQueryErrors(runner: Runner, { logger }: Dependencies): void {
+  function handleRejection(error: unknown): void {
+    if (!(error instanceof Error && isDatabaseUnavailable(error))) throw error;
+    logger.warn({ err: error }, 'Could not record the outcome of a job');
+  }
+  process.on('unhandledRejection', handleRejection);
+  runner.events.once('pool:release', () => process.off('unhandledRejection', handleRejection));
+}
+
+export async function startWorker(dependencies: Dependencies): Promise<Runner> {
   const cronItems = SCHEDULED_JOBS.map((job) => ({
     task: job.name,
     match: job.schedule,
     // The next scheduled run is the retry.
     options: { maxAttempts: 1, backfillPeriod: 0 },
   }));
-  return run({
+  const runner = await run({
     ...buildWorkerOptions(dependencies),
     concurrency: WORKER_CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
   });
+  handleOutcomeQueryErrors(runner, dependencies);
+  return runner;
 }

@@ -33,8 +33,8 @@ it.each([
 it.each([
   ['deletes', '31 days', 0],
   ['keeps', '29 days', 1],
-])('%s a failed job that is %s old', async (_verb, jobAge, expectedRowCount) => {
-  await insertJob(`attempts = max_attempts, created_at = now() - interval '${jobAge}'`);
+])('%s a job that failed %s ago', async (_verb, jobAge, expectedRowCount) => {
+  await insertJob(`attempts = max_attempts, run_at = now() - interval '${jobAge}'`);
 
   await deleteFailedJobsJob.run(server);
 
