@@ -3,9 +3,9 @@ import type { Database } from './connection';
 
 /**
  * A row of `catalog_revisions`, which triggers replace. `stations` follows every write to a station
- * or a POS key. `station-locations` follows only names, addresses and coordinates.
+ * or a POS key. `station-reloads` follows only POS keys and deleted stations.
  */
-type CatalogName = 'stations' | 'station-locations' | 'pos-keys' | 'places';
+type CatalogName = 'stations' | 'station-reloads' | 'places';
 
 export interface CatalogCache<Value> {
   /**
@@ -40,7 +40,10 @@ export function createCatalogCache<Value>(
     try {
       // The revision is read first, so the value is never older than the revision stored with it.
       const revision = await readRevision();
-      if (entry?.revision !== revision) entry = { revision, value: await buildValue() };
+      if (entry?.revision === revision) return entry.value;
+      // Releases the old value, so that memory never holds two.
+      entry = undefined;
+      entry = { revision, value: await buildValue() };
       return entry.value;
     } finally {
       runningRefresh = undefined;

@@ -6,6 +6,7 @@ import { ProblemError } from '../http/problem-error';
 /** The first bytes of an .xlsx (ZIP) and an .xls (compound document) file. */
 const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
 const WORKER_HEAP_LIMIT_MB = 1024;
+const WORKER_TIMEOUT_MS = 60_000;
 const XLSX_PATH = createRequire(import.meta.url).resolve('@e965/xlsx');
 
 /** Inline, so that the worker is the same in the TypeScript sources and in the bundle. */
@@ -36,12 +37,16 @@ export async function convertWorkbookToCsv(file: Buffer): Promise<string[]> {
     resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_LIMIT_MB },
   });
   try {
-    const [csvTexts] = await once(worker, 'message');
+    const [csvTexts] = await once(worker, 'message', {
+      signal: AbortSignal.timeout(WORKER_TIMEOUT_MS),
+    });
     return csvTexts as string[];
   } catch (error) {
     throw new ProblemError(
       'import_file_invalid',
       `The workbook is unreadable (${(error as Error).message}). Save it as CSV and import that file`,
     );
+  } finally {
+    await worker.terminate();
   }
 }

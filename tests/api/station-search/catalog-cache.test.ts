@@ -33,10 +33,10 @@ it('retries after a failed build', async () => {
   expect(await cache.getValue()).toBe('index');
 });
 
-it('keeps a station-locations value after a POS price update', async () => {
+it('keeps a station-reloads value after a POS price update', async () => {
   const station = await createTestStation(server);
   const buildValue = vi.fn().mockResolvedValue('index');
-  const cache = createCatalogCache(server.database, ['station-locations'], buildValue);
+  const cache = createCatalogCache(server.database, ['station-reloads'], buildValue);
   await cache.getValue();
 
   await station.pos.put('/pos/prices', { prices: { gasoline: 1700 } });

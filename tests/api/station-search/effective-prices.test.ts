@@ -34,6 +34,33 @@ it('gives a basic member no member discount', async () => {
   expect(response.body.effectivePrices).toEqual({ gasoline: 1650 });
 });
 
+it('gives each of several concurrent users their own price', async () => {
+  const station = await createTestStation(server, {
+    prices: { gasoline: 1650 },
+    memberDiscountPerLitre: 0,
+  });
+  const users = await Promise.all(
+    [10, 20, 30, 40].map(async (discountPerLitre) => {
+      const user = await createTestUser(server);
+      await createTestMembershipCard(server, user.id, { discountPerLitre });
+      return user;
+    }),
+  );
+
+  // Injected requests arrive in one event loop iteration, so they share their queries.
+  const responses = await Promise.all(
+    users.map(({ token }) =>
+      server.fastify.inject({
+        url: `/stations/${station.id}`,
+        headers: { authorization: `Bearer ${token}` },
+      }),
+    ),
+  );
+
+  const prices = responses.map((response) => response.json().effectivePrices.gasoline);
+  expect(prices).toEqual([1640, 1630, 1620, 1610]);
+});
+
 it('lists a suspended station with its pump price only', async () => {
   const user = await createTestUser(server);
   await createTestStation(server, { isSuspended: true });

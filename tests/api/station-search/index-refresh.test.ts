@@ -38,6 +38,26 @@ it('drops a station from a fuel filter when it stops selling that fuel', async (
   expect((await user.api.get('/stations?fuel=gasoline')).body.items).toEqual([]);
 });
 
+it('shows a moved station at its new distance', async () => {
+  const { user, station } = await createIndexedStation();
+
+  await server.operator.patch(`/operator/stations/${station.id}`, { lat: 35, lng: 129 });
+
+  expect((await user.api.get('/stations?lat=35&lng=129')).body.items).toMatchObject([
+    { distanceMeters: 0 },
+  ]);
+});
+
+it('drops a deleted station at the next read', async () => {
+  const { user } = await createIndexedStation();
+  await server.database.deleteFrom('posKeys').execute();
+  await user.api.get('/stations');
+
+  await server.database.deleteFrom('stations').execute();
+
+  expect((await user.api.get('/stations')).body.items).toEqual([]);
+});
+
 it('shows a revoked POS key at the next read', async () => {
   const { user, station } = await createIndexedStation();
 

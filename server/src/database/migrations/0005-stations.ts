@@ -69,10 +69,10 @@ create trigger replace_revision before insert or update or delete on stations
   for each statement execute function replace_catalog_revision('stations');
 create trigger replace_revision before insert or update or delete on pos_keys
   for each statement execute function replace_catalog_revision('stations');
--- Triggers fire in name order, so these two run after replace_revision.
-create trigger replace_revision_of_keys before insert or update or delete on pos_keys
-  for each statement execute function replace_catalog_revision('pos-keys');
-create trigger replace_revision_of_locations
-  before insert or update of name, address, lat, lng or delete on stations
-  for each statement execute function replace_catalog_revision('station-locations');
+
+-- The writes that change_number cannot show. Triggers fire in name order, so these run second.
+create trigger replace_revision_of_reloads before delete on stations
+  for each statement execute function replace_catalog_revision('station-reloads');
+create trigger replace_revision_of_reloads before insert or update or delete on pos_keys
+  for each statement execute function replace_catalog_revision('station-reloads');
 `;

@@ -1,5 +1,6 @@
 import type { Provider, SignInResponse } from '@gadeuk/contracts/accounts';
 import { milliseconds, subMilliseconds } from 'date-fns';
+import { createBatchedLookup } from '../../database/batched-lookup';
 import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { ProblemError } from '../../http/problem-error';
@@ -43,6 +44,14 @@ export function signIn(
   });
 }
 
+const findSession = createBatchedLookup((database: Database, tokenHashes) =>
+  database
+    .selectFrom('sessions')
+    .select(['tokenHash as key', 'userId', 'lastActiveAt'])
+    .where('tokenHash', 'in', tokenHashes)
+    .execute(),
+);
+
 /** Returns the ID of the session's user. */
 export async function authenticateSession(
   { database, clock }: Dependencies,
@@ -51,13 +60,8 @@ export async function authenticateSession(
 ): Promise<string> {
   const now = clock.getTime();
   const tokenHash = hashToken(token);
-  const session = await database
-    .selectFrom('sessions')
-    .select(['userId', 'lastActiveAt'])
-    .where('tokenHash', '=', tokenHash)
-    .where('lastActiveAt', '>', subMilliseconds(now, SESSION_IDLE_TIMEOUT_MS))
-    .executeTakeFirst();
-  if (!session)
+  const session = await findSession(database, tokenHash);
+  if (!session || session.lastActiveAt <= subMilliseconds(now, SESSION_IDLE_TIMEOUT_MS))
     throw new ProblemError('unauthenticated', 'The session token is unknown or expired');
 
   if (isActivity && session.lastActiveAt < subMilliseconds(now, ACTIVITY_WRITE_INTERVAL_MS)) {

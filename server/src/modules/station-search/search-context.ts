@@ -1,9 +1,16 @@
 import { type Coordinates, SEOUL_CITY_HALL } from '@gadeuk/contracts/coordinates';
 import { FUEL_TYPES, type FuelPrices } from '@gadeuk/contracts/fuel';
 import type { NearbyStation } from '@gadeuk/contracts/stations';
+import { sql } from 'kysely';
+import { createBatchedLookup } from '../../database/batched-lookup';
 import { buildRevisionExpression, type CatalogCache } from '../../database/catalog-cache';
 import type { Dependencies } from '../../dependencies';
-import { getAvailableDiscounts } from '../benefits/available-discounts';
+import { createNotFoundError } from '../../http/problem-error';
+import {
+  buildDiscountSnapshotQuery,
+  type DiscountSnapshot,
+  subtractReservedLines,
+} from '../benefits/available-discounts';
 import { calculateEffectivePrice } from '../pricing/calculate-effective-price';
 import type { AvailableDiscounts } from '../pricing/pricing-input';
 import type { IndexedStation, StationIndex, StationMatch } from './station-index';
@@ -19,22 +26,38 @@ interface SearchContext {
   isFullMember: boolean;
 }
 
+interface ContextRow extends DiscountSnapshot {
+  key: string;
+  isFullMember: boolean;
+  revision: string;
+}
+
+const findContextRow = createBatchedLookup(
+  async ({ database, clock }: SearchDependencies, userIds) => {
+    const snapshotQuery = buildDiscountSnapshotQuery({
+      userId: sql.ref('users.id'),
+      now: clock.getTime(),
+    });
+    const { rows } = await sql<ContextRow>`
+    select users.id as key, member_level = 'full' as is_full_member, discounts.*,
+      ${buildRevisionExpression(['stations'])} as revision
+    from users cross join lateral (${snapshotQuery}) as discounts
+    where users.id = any(${userIds})
+  `.execute(database);
+    return rows;
+  },
+);
+
 export async function getSearchContext(
-  { database, clock, indexCache }: SearchDependencies,
+  dependencies: SearchDependencies,
   userId: string,
 ): Promise<SearchContext> {
-  const [{ memberLevel, revision }, discounts] = await Promise.all([
-    database
-      .selectFrom('users')
-      .select(['memberLevel', buildRevisionExpression(['stations']).as('revision')])
-      .where('id', '=', userId)
-      .executeTakeFirstOrThrow(),
-    getAvailableDiscounts(database, { userId, now: clock.getTime() }),
-  ]);
+  const row = await findContextRow(dependencies, userId);
+  if (!row) throw createNotFoundError('User', userId);
   return {
-    index: await indexCache.getValue(revision),
-    discounts,
-    isFullMember: memberLevel === 'full',
+    index: await dependencies.indexCache.getValue(row.revision),
+    discounts: subtractReservedLines(row),
+    isFullMember: row.isFullMember,
   };
 }
 

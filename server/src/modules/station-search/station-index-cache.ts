@@ -46,12 +46,12 @@ async function loadChangedStations(database: Database, loaded: LoadedStations): 
 
 /**
  * Prices change all day, so a refresh reads only the changed rows. `changeNumber` cannot show a
- * deleted station or a changed POS key, so those two catalogs restart the loading.
+ * deleted station or a changed POS key, so `station-reloads` restarts the loading after those.
  */
 export function createStationIndexCache(database: Database): CatalogCache<StationIndex> {
   const loadedStationsCache = createCatalogCache<LoadedStations>(
     database,
-    ['station-locations', 'pos-keys'],
+    ['station-reloads'],
     () => Promise.resolve({ stationsById: new Map(), lastChangeNumber: 0 }),
   );
   return createCatalogCache(database, ['stations'], async () => {
