@@ -32,13 +32,22 @@ create table orders (
   refunded_at timestamptz
 );
 create index on orders (user_id, sequence_number);
-create index active_orders_by_user on orders (user_id) where status in ('reserved', 'fueling');
-create unique index one_reserved_order_per_user on orders (user_id) where status = 'reserved';
-create unique index unique_active_code on orders (station_id, reservation_code)
-  where status in ('reserved', 'fueling');
-create index reserved_orders_by_expiry on orders (expires_at) where status = 'reserved';
+create index on orders (ended_at);
 create index completed_orders_by_user on orders (user_id, ended_at) where status = 'completed';
-create index completed_orders on orders (ended_at) where status = 'completed';
+
+-- Statistics from a quiet hour make each index of active orders look empty, and the planner would
+-- then scan any of them in full. "is not null" offers each only to queries on its own column.
+create index active_orders_by_user on orders (user_id)
+  where status in ('reserved', 'fueling') and user_id is not null;
+create unique index one_reserved_order_per_user on orders (user_id)
+  where status = 'reserved' and user_id is not null;
+create unique index unique_active_code on orders (station_id, reservation_code)
+  where status in ('reserved', 'fueling') and reservation_code is not null;
+create index reserved_orders_by_expiry on orders (expires_at)
+  where status = 'reserved' and expires_at is not null;
+create index fueling_orders on orders (fueling_started_at)
+  where status = 'fueling' and fueling_started_at is not null;
+
 create index orders_with_shortfall on orders (ended_at) where shortfall_amount > 0;
 create index orders_with_price_deviation on orders (ended_at)
   where abs(unit_price - quoted_unit_price) * 10 > quoted_unit_price;

@@ -1,11 +1,11 @@
 import { type DiscountLine, sumDiscountLines } from '@gadeuk/contracts/orders';
 import { getSeoulDate } from '@gadeuk/contracts/seoul-time';
-import { type RawBuilder, sql } from 'kysely';
+import { type Expression, type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { AvailableDiscounts, PricingCard, PricingCoupon } from '../pricing/pricing-input';
 
 interface DiscountQuery {
-  userId: string;
+  userId: string | Expression<string>;
   now: Date;
   /** At completion: validity is judged on this order's date, and its own lines are available. */
   completingOrder?: { id: string; createdAt: Date };

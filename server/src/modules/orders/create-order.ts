@@ -113,7 +113,7 @@ async function insertOrder(
     .onConflict((conflict) =>
       conflict
         .columns(['stationId', 'reservationCode'])
-        .where(sql<boolean>`status in ('reserved', 'fueling')`)
+        .where(sql<boolean>`status in ('reserved', 'fueling') and reservation_code is not null`)
         .doNothing(),
     )
     .returningAll()

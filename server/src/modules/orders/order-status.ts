@@ -39,12 +39,12 @@ export function buildOrderTransition(
   columns: Updateable<Orders> = {},
 ): OrderUpdateQuery {
   const { from, to } = ORDER_TRANSITIONS[transition];
-  const update = database
+  // As expressions, the conditions leave the primary key as the only index for the planner.
+  return database
     .updateTable('orders')
     .set({ ...columns, status: to })
-    .where('status', '=', from);
-  if (from !== 'reserved') return update;
-  return update.where('expiresAt', to === 'expired' ? '<=' : '>', now);
+    .where(sql`status::text`, '=', from)
+    .where(buildCurrentStatusExpression(now), '=', to === 'expired' ? to : from);
 }
 
 export function createOrderStatusError(expected: OrderStatus, actual: OrderStatus): ProblemError {

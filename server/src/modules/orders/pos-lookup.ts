@@ -5,6 +5,7 @@ import type { Transaction } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { ProblemError } from '../../http/problem-error';
 import { serializePumpPreset } from './order-rows';
+import { buildCurrentStatusExpression } from './order-status';
 
 const MAX_MISSES_PER_MINUTE = 10;
 
@@ -67,7 +68,7 @@ export async function lookUpReservation(
       .where('stationId', '=', stationId)
       .where('reservationCode', '=', reservationCode)
       .where('status', '=', 'reserved')
-      .where('expiresAt', '>', now)
+      .where(buildCurrentStatusExpression(now), '!=', 'expired')
       .executeTakeFirst();
     if (!row) await recordMiss(transaction, { stationId, pumpId }, now);
     return row;

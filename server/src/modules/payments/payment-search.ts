@@ -20,18 +20,18 @@ export async function searchPayments(
 ): Promise<List<OperatorPayment>> {
   let query = database
     .selectFrom('payments')
-    .innerJoin('paymentMethods', (join) =>
-      join
-        .onRef('paymentMethods.id', '=', 'payments.paymentMethodId')
-        // Lets a search by last4 use the index on the payment's user.
-        .onRef('paymentMethods.userId', '=', 'payments.userId'),
-    )
+    .innerJoin('paymentMethods', 'paymentMethods.id', 'payments.paymentMethodId')
     .leftJoin('orders', 'orders.paymentId', 'payments.id')
     .leftJoin('stations', 'stations.id', 'orders.stationId')
     .selectAll('payments')
     .select(['label', 'last4', 'orders.id as orderId', 'stations.name as stationName']);
   if (id) query = query.where('payments.id', '=', id);
-  if (last4) query = query.where('last4', '=', last4);
+  if (last4) {
+    // The second condition lets the search use the index on the payment's user.
+    query = query
+      .where('last4', '=', last4)
+      .whereRef('paymentMethods.userId', '=', 'payments.userId');
+  }
   if (phone) {
     const userId = database.selectFrom('users').select('id').where('phone', '=', phone);
     query = query.where('payments.userId', '=', userId);

@@ -1,5 +1,5 @@
 import type { PaymentStatus } from '@gadeuk/contracts/payments';
-import type { Updateable, UpdateQueryBuilder, UpdateResult } from 'kysely';
+import { sql, type Updateable, type UpdateQueryBuilder, type UpdateResult } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { DB, Payments } from '../../database/tables.generated';
 
@@ -30,9 +30,10 @@ export function buildPaymentTransition(
   columns: Updateable<Payments>,
 ): PaymentUpdateQuery {
   const { from, to } = PAYMENT_TRANSITIONS[transition];
+  // With the cast, the planner uses the primary key and not a partial index on status.
   return database
     .updateTable('payments')
     .set({ ...columns, status: to })
     .where('id', 'in', paymentIds)
-    .where('status', 'in', from);
+    .where(sql`status::text`, 'in', from);
 }
