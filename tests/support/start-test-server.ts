@@ -2,8 +2,10 @@ import { createDevServer } from '@gadeuk/dev-server/create-dev-server';
 import { buildDevConfig } from '@gadeuk/dev-server/dev-config';
 import { buildDatabaseUrl } from '@gadeuk/dev-server/dev-database';
 import { createDevDependencies, type DevDependencies } from '@gadeuk/dev-server/dev-dependencies';
-import { insertDevOperatorKey } from '@gadeuk/dev-server/dev-operator-key';
+import { DEV_OPERATOR_KEY, insertDevOperatorKey } from '@gadeuk/dev-server/dev-operator-key';
+import { runAllJobs } from '@gadeuk/dev-server/run-all-jobs';
 import type { ServerConfig } from '@gadeuk/server/config';
+import { createApiClient } from './api-client';
 import { findFreePort } from './find-free-port';
 import { deleteAllRows } from './test-database';
 
@@ -37,5 +39,13 @@ export async function startTestServer(databaseName: string, options: TestServerO
     await fastify.close();
     await dependencies.database.destroy();
   }
-  return { ...dependencies, fastify, url, stopServer };
+  return {
+    ...dependencies,
+    fastify,
+    url,
+    anonymous: createApiClient(url),
+    operator: createApiClient(url, DEV_OPERATOR_KEY),
+    runJobs: () => runAllJobs(dependencies),
+    stopServer,
+  };
 }

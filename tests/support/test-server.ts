@@ -1,17 +1,10 @@
 import { dropDatabase } from '@gadeuk/dev-server/dev-database';
-import { DEV_OPERATOR_KEY } from '@gadeuk/dev-server/dev-operator-key';
 import { FakeClock } from '@gadeuk/dev-server/fakes/fake-clock';
-import { runAllJobs } from '@gadeuk/dev-server/run-all-jobs';
 import { afterAll, afterEach, beforeAll, beforeEach, inject } from 'vitest';
-import { type ApiClient, createApiClient } from './api-client';
 import { startTestServer, type TestServerOptions } from './start-test-server';
 import { cloneDatabase } from './test-database';
 
-export type TestServer = Awaited<ReturnType<typeof startTestServer>> & {
-  anonymous: ApiClient;
-  operator: ApiClient;
-  runJobs(): Promise<void>;
-};
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** Gives each test of the file a new server on an empty database. Its clock moves only on request. */
 export function setUpTestServer(options: TestServerOptions = {}): TestServer {
@@ -27,11 +20,7 @@ export function setUpTestServer(options: TestServerOptions = {}): TestServer {
       ...options,
       dependencies: { clock, ...options.dependencies },
     });
-    Object.assign(server, startedServer, {
-      anonymous: createApiClient(startedServer.url),
-      operator: createApiClient(startedServer.url, DEV_OPERATOR_KEY),
-      runJobs: () => runAllJobs(startedServer),
-    });
+    Object.assign(server, startedServer);
   });
   afterEach(() => server.stopServer());
   afterAll(() => dropDatabase(databaseName));

@@ -1,0 +1,3 @@
+export function OnboardingRedirect(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PendingPurchaseRecovery(): null {
+  return null;
+}

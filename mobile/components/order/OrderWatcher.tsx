@@ -1,0 +1,3 @@
+export function OrderWatcher(): null {
+  return null;
+}

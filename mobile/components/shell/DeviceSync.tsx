@@ -1,0 +1,3 @@
+export function DeviceSync(): null {
+  return null;
+}

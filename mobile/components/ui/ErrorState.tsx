@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { getApiError } from '@/store/api-error';
+import { navigateHome } from '@/utils/navigation';
+import { EmptyState } from './EmptyState';
+
+export function NotFoundState(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="compass-outline"
+      title={t('common.notFound.title')}
+      message={t('common.notFound.message')}
+      action={{ label: t('common.notFound.action'), onPress: navigateHome }}
+    />
+  );
+}
+
+/** A failed load. The screen's `ConnectionBanner` says when the cause is the connection. */
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  if (getApiError(error).code === 'not_found') return <NotFoundState />;
+  return (
+    <EmptyState
+      icon={isOnline ? 'refresh-outline' : 'cloud-offline-outline'}
+      title={t('common.loadError.title')}
+      message={t(isOnline ? 'common.loadError.message' : 'common.loadError.offlineMessage')}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import { clsx } from 'clsx';
+import { type ReactNode, useState } from 'react';
+import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { FONT_FAMILIES, TEXT_SIZES } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function FieldError({ message }: { message: string }): ReactNode {
+  return (
+    <View accessible role="alert" aria-live="polite" className="shrink flex-row gap-1.5">
+      <Icon name="alert-circle" size={18} color="danger" />
+      <Text size="caption" color="danger" className="shrink">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+interface FieldProps<Values extends FieldValues, ParsedValues> extends TextInputProps {
+  control: Control<Values, unknown, ParsedValues>;
+  name: FieldPath<Values>;
+  label: string;
+  /** Shown while the form has an error for this field. */
+  errorMessage: string;
+  /** Rewrites typed or pasted text, for example to group digits. */
+  formatText?: (text: string) => string;
+  trailing?: ReactNode;
+}
+
+/** A labelled text input of a react-hook-form form. */
+export function Field<Values extends FieldValues, ParsedValues>({
+  control,
+  name,
+  label,
+  errorMessage,
+  formatText,
+  trailing,
+  className,
+  ...inputProps
+}: FieldProps<Values, ParsedValues>): ReactNode {
+  const { colors, colorScheme } = useTheme();
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderClassName = isFocused ? 'border-text' : 'border-border';
+
+  return (
+    <View className={clsx('gap-1.5', className)}>
+      <Text aria-hidden size="caption" weight="semibold" color="textMuted">
+        {label}
+      </Text>
+      <View
+        className={clsx(
+          'flex-row items-center gap-2 rounded-field border bg-surface pr-4',
+          fieldState.invalid ? 'border-danger' : validBorderClassName,
+        )}
+      >
+        <TextInput
+          ref={ref}
+          aria-label={label}
+          value={value}
+          onChangeText={(text) => onChange(formatText ? formatText(text) : text)}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => {
+            setIsFocused(false);
+            onBlur();
+          }}
+          keyboardAppearance={colorScheme}
+          placeholderTextColor={colors.textMuted}
+          maxFontSizeMultiplier={1.5}
+          className="min-h-[54px] min-w-0 flex-1 pl-4"
+          style={{
+            fontFamily: FONT_FAMILIES.regular,
+            fontSize: TEXT_SIZES.label.fontSize,
+            color: colors.text,
+          }}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+      {fieldState.invalid && <FieldError message={errorMessage} />}
+    </View>
+  );
+}

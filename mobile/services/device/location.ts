@@ -1,0 +1,28 @@
+import type { Coordinates } from '@gadeuk/contracts/coordinates';
+import * as Location from 'expo-location';
+import type { LocationPermission, LocationService } from '../location';
+
+function convertPermission({
+  granted,
+  canAskAgain,
+  status,
+}: Location.PermissionResponse): LocationPermission {
+  if (granted) return 'granted';
+  if (!canAskAgain) return 'blocked';
+  return status === Location.PermissionStatus.DENIED ? 'denied' : 'undetermined';
+}
+
+function convertPosition({ coords }: Location.LocationObject): Coordinates {
+  return { lat: coords.latitude, lng: coords.longitude };
+}
+
+export const deviceLocation: LocationService = {
+  getPermission: async () => convertPermission(await Location.getForegroundPermissionsAsync()),
+  requestPermission: async () =>
+    convertPermission(await Location.requestForegroundPermissionsAsync()),
+  getCurrentPosition: async () => convertPosition(await Location.getCurrentPositionAsync()),
+  async getLastKnownPosition() {
+    const position = await Location.getLastKnownPositionAsync();
+    return position && convertPosition(position);
+  },
+};

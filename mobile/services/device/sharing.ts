@@ -1,0 +1,16 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+import type { Sharing } from '../sharing';
+
+export const deviceSharing: Sharing = {
+  async shareText(message) {
+    await Share.share({ message });
+  },
+  async shareFile({ name, mimeType, content }) {
+    const file = new File(Paths.cache, name);
+    file.create({ overwrite: true });
+    file.write(content);
+    await shareAsync(file.uri, { mimeType });
+  },
+};

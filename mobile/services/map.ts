@@ -1,0 +1,4 @@
+export interface MapService {
+  /** False when the build has no map key. */
+  isAvailable: boolean;
+}

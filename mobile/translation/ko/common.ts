@@ -1,0 +1,60 @@
+import type { KoreanTranslation } from '../korean-translation';
+
+export const common: KoreanTranslation['common'] = {
+  appName: '가득',
+  back: '뒤로',
+  close: '닫기',
+  cancel: '취소',
+  done: '확인',
+  change: '변경',
+  retry: '다시 시도',
+  loading: '불러오는 중',
+  tabs: { home: '홈', map: '지도', carWash: '세차', membership: '멤버십', more: '더보기' },
+  fuelTypes: { gasoline: '휘발유', premium: '고급유', diesel: '경유', lpg: 'LPG' },
+  providers: { kakao: '카카오', naver: '네이버', payco: 'PAYCO', facebook: 'Facebook' },
+  memberLevels: { basic: '일반회원', full: '정회원' },
+  brands: {
+    sk: 'SK에너지',
+    gs: 'GS칼텍스',
+    hyundai: 'HD현대오일뱅크',
+    soil: 'S-OIL',
+    nh: '농협',
+    altteul: '알뜰주유소',
+    e1: 'E1',
+    skgas: 'SK가스',
+    other: '자가상표',
+  },
+  connection: {
+    offlineTitle: '인터넷 연결이 끊겼어요',
+    offlineMessage: '다시 연결되면 자동으로 불러올게요.',
+    unreachableTitle: '가득에 연결할 수 없어요',
+    unreachableMessage: '연결될 때까지 계속 시도할게요.',
+  },
+  loadError: {
+    title: '불러오지 못했어요',
+    message: '잠시 후 다시 시도해 주세요.',
+    offlineMessage: '인터넷에 연결되어야 볼 수 있어요.',
+  },
+  errors: {
+    network: '가득에 연결하지 못했어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
+    rateLimited: '요청이 너무 많아요. 잠시 후 다시 시도해 주세요.',
+    unknown: '일시적인 문제가 생겼어요. 다시 시도해 주세요.',
+  },
+  notFound: {
+    title: '페이지를 찾을 수 없어요',
+    message: '오래되었거나 잘못된 링크예요.',
+    action: '홈으로 가기',
+  },
+  crash: {
+    title: '문제가 생겼어요',
+    message: '예약과 결제 내역은 그대로예요. 앱을 다시 시작해 주세요.',
+    action: '다시 시작하기',
+  },
+  benefits: {
+    cardBenefit: '남은 혜택',
+    coupons: '쿠폰',
+    couponCount: '{{couponCount, number}}장',
+    points: '포인트',
+    pointBalance: '{{pointBalance, number}}P',
+  },
+};

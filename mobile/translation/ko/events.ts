@@ -1,0 +1,3 @@
+import type { KoreanTranslation } from '../korean-translation';
+
+export const events: KoreanTranslation['events'] = {};
