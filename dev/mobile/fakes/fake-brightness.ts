@@ -1,13 +1,17 @@
 import type { Brightness } from '@/services/brightness';
 
 export class FakeBrightness implements Brightness {
-  isRaised = false;
+  private raiseCount = 0;
+
+  get isRaised(): boolean {
+    return this.raiseCount > 0;
+  }
 
   async raiseBrightness(): Promise<void> {
-    this.isRaised = true;
+    this.raiseCount += 1;
   }
 
   async restoreBrightness(): Promise<void> {
-    this.isRaised = false;
+    this.raiseCount -= 1;
   }
 }
