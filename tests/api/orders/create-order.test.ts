@@ -48,6 +48,19 @@ it('returns the same order as GET /orders/:id', async () => {
   expect(await getTestOrder(user, order)).toEqual(order);
 });
 
+it('answers each of three concurrent polls with its own order', async () => {
+  const contexts = await Promise.all([1, 2, 3].map(() => createUserAndStation(server)));
+  const orders = await Promise.all(
+    contexts.map(({ user, station }) => createTestOrder(user, station)),
+  );
+
+  const polledOrders = await Promise.all(
+    contexts.map(({ user }, index) => getTestOrder(user, orders[index]!)),
+  );
+
+  expect(polledOrders).toEqual(orders);
+});
+
 it("returns 404 for another user's order", async () => {
   const { user, station } = await createUserAndStation(server);
   const order = await createTestOrder(user, station);

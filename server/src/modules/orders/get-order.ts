@@ -1,5 +1,7 @@
 import { uuidSchema } from '@gadeuk/contracts/primitives';
+import { createBatchedLookup } from '../../database/batched-lookup';
 import type { Database } from '../../database/connection';
+import type { Dependencies } from '../../dependencies';
 import { createNotFoundError } from '../../http/problem-error';
 import { formatOrderNumber, type OrderDetailRow, selectOrderDetails } from './order-rows';
 
@@ -13,6 +15,24 @@ export async function getOrder(
   if (userId !== undefined) query = query.where('orders.userId', '=', userId);
   if (stationId !== undefined) query = query.where('orders.stationId', '=', stationId);
   return query.executeTakeFirstOrThrow(() => createNotFoundError('Order', id));
+}
+
+const findOrder = createBatchedLookup(({ database, clock }: Dependencies, ids) =>
+  selectOrderDetails(database, clock.getTime())
+    .select('orders.id as key')
+    .where('orders.id', 'in', ids)
+    .execute(),
+);
+
+/** Every open reservation asks for its order every 3 seconds, so concurrent calls share a query. */
+export async function pollOrder(
+  dependencies: Dependencies,
+  userId: string,
+  id: string,
+): Promise<OrderDetailRow> {
+  const order = await findOrder(dependencies, id.toLowerCase());
+  if (order?.userId !== userId) throw createNotFoundError('Order', id);
+  return order;
 }
 
 export async function getOrderByIdOrNumber(

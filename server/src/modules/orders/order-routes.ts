@@ -17,15 +17,13 @@ import { setCsvHeaders } from '../../utils/csv';
 import { createOrder } from './create-order';
 import { cancelOrder } from './end-reservation';
 import { exportReceipts } from './export-receipts';
-import { getOrder } from './get-order';
+import { pollOrder } from './get-order';
 import { getOrderAttempt } from './order-attempts';
 import { getOrderSummary, listOrders } from './order-history';
 import { serializeOrder } from './order-rows';
 import { quoteOrder } from './quote';
 
 export function registerOrderRoutes(api: Api, dependencies: Dependencies): void {
-  const { database, clock } = dependencies;
-
   api.post('/orders/quote', {
     config: { audience: 'user' },
     schema: {
@@ -100,7 +98,7 @@ export function registerOrderRoutes(api: Api, dependencies: Dependencies): void 
       response: { 200: fuelOrderSchema },
     },
     handler: async ({ userId, params }) =>
-      serializeOrder(await getOrder(database, { id: params.id, userId }, clock.getTime())),
+      serializeOrder(await pollOrder(dependencies, userId, params.id)),
   });
 
   api.post('/orders/:id/cancel', {
