@@ -1,10 +1,10 @@
 import type { PaymentGateway } from '@gadeuk/server/modules/payments/payment-gateway';
 import { HttpPaymentGateway } from '@gadeuk/server/adapters/http-payment-gateway';
 import { loseResponse } from '@gadeuk/dev-server/fakes/fake-payment-gateway-faults';
-import { FakePaymentGateway } from '@gadeuk/dev-server/fakes/fake-payment-gateway';
-import { MemoryGatewayStore } from '@gadeuk/dev-server/fakes/fake-payment-gateway-store';
+import type { FakePaymentGateway } from '@gadeuk/dev-server/fakes/fake-payment-gateway';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { BRIDGE_API_KEY, startGatewayBridge } from './gateway-bridge';
+import { BRIDGE_API_KEY, startGatewayBridge } from '../../support/gateway-bridge';
+import { createMemoryGateway } from '../../support/memory-gateway';
 
 const AUTHORIZATION = {
   reference: 'payment-1',
@@ -23,10 +23,7 @@ const SUCCEEDED = { status: 'succeeded' };
 let fake: FakePaymentGateway;
 
 beforeEach(() => {
-  fake = new FakePaymentGateway({
-    store: new MemoryGatewayStore(),
-    config: { publicUrl: 'https://gateway.example', gatewayTimeoutMs: 1 },
-  });
+  fake = createMemoryGateway();
 });
 
 async function createAdapter(options = {}) {
