@@ -54,7 +54,7 @@ const environmentSchema = z.object({
   FACEBOOK_API_VERSION: z
     .string()
     .regex(/^v\d+\.\d+$/, 'must be a version such as v26.0')
-    .default('v26.0'),
+    .optional(),
 });
 
 type OAuthCredentials = Partial<Record<Provider, { clientId: string; clientSecret: string }>>;

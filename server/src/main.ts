@@ -1,4 +1,5 @@
 import { config as loadEnvironmentFile } from 'dotenv';
+import type { Runner } from 'graphile-worker';
 import { collectDefaultMetrics } from 'prom-client';
 import { createProductionDependencies } from './create-production-dependencies';
 import { createServer } from './create-server';
@@ -15,6 +16,12 @@ function waitForShutdownSignal(): Promise<void> {
   return new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 }
 
+/** A replica without its worker would capture no payment, so it exits and is restarted. */
+async function failWhenStopped(worker: Runner): Promise<never> {
+  await worker.promise;
+  throw new Error('The job worker stopped before a shutdown signal');
+}
+
 async function runServer(environment: Environment): Promise<void> {
   const { SERVER_ROLE: role, HOST: host, PORT: port } = environment;
   await migrateDatabase(environment.DATABASE_URL);
@@ -26,10 +33,9 @@ async function runServer(environment: Environment): Promise<void> {
   const api = role === 'worker' ? undefined : await createServer(dependencies);
   await api?.listen({ host, port });
   const worker = role === 'api' ? undefined : await startWorker(dependencies);
-  worker?.promise.catch(exitWithError);
   logger.info({ role, signInProviders: Object.keys(oauthProviders) }, 'Started');
 
-  await shutdownSignal;
+  await (worker ? Promise.race([shutdownSignal, failWhenStopped(worker)]) : shutdownSignal);
   logger.info('Finishing the running requests and jobs');
   setTimeout(
     exitWithError,

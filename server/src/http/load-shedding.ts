@@ -5,6 +5,8 @@ import { ProblemError } from './problem-error';
 
 /** A pump finishes an order that is already accepted, so its requests are refused last. */
 const POS_LIMIT_FACTOR = 2;
+/** Without it, clients that retry at once take the event loop from the accepted requests. */
+const REFUSAL_DELAY_MS = 500;
 
 /** One instance, because capturing a stack trace per refusal would add to the overload. */
 const OVERLOAD_ERROR = new ProblemError('service_unavailable', 'The server is overloaded', {
@@ -21,6 +23,6 @@ export function registerLoadShedding(api: Api, { database, config }: Dependencie
     if (loadFactor < 1) return done();
     if (loadFactor < POS_LIMIT_FACTOR && request.routeOptions.config.audience === 'pos')
       return done();
-    done(OVERLOAD_ERROR);
+    setTimeout(done, REFUSAL_DELAY_MS, OVERLOAD_ERROR);
   });
 }
