@@ -25,8 +25,8 @@ export interface ApiCommand {
   isPaginated?: boolean;
   /** Sends an Idempotency-Key, and adds `--idempotency-key`. */
   isGrant?: boolean;
-  /** The response's field that `--csv` and `--output` export. */
-  csvField?: 'items' | 'rejectedRows';
+  /** Adds `--csv` and `--output`, which export this list of the response. */
+  csvExport?: { field: 'items' | 'rejectedRows'; columns: string[] };
 }
 
 export interface CommandGroup {

@@ -26,14 +26,14 @@ Examples:
 
 function addControlOptions(
   command: Command,
-  { route, isPaginated, isGrant, csvField }: ApiCommand,
+  { route, isPaginated, isGrant, csvExport }: ApiCommand,
 ): void {
   if (!route.startsWith('GET')) command.option('--dry-run', 'show the result and change nothing');
   if (isGrant)
     command.option('--idempotency-key <key>', 'a repeat with the same key grants nothing more');
   if (isPaginated) command.option('--all', 'list every page, not only the first');
-  if (csvField) {
-    const rowsName = csvField === 'items' ? 'rows' : 'rejected rows';
+  if (csvExport) {
+    const rowsName = csvExport.field === 'items' ? 'rows' : 'rejected rows';
     command.addOption(new Option('--csv', `print the ${rowsName} as CSV`).conflicts('json'));
     command.option('--output <file>', `write the ${rowsName} to a new CSV file`, resolveUserPath);
   }

@@ -6,6 +6,8 @@ import type { Fields } from './api-client';
 const TABLE_STYLE = { head: [], border: [], compact: true };
 /** The layout time of cli-table3 is quadratic in the row count. */
 const MAX_ROWS_PER_TABLE = 100;
+/** Coordinates have up to 7 decimals. */
+const NUMBER_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 7 });
 const UTC_TIME_PATTERN = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 
 function formatText(text: string): string {
@@ -18,7 +20,7 @@ function formatText(text: string): string {
 function formatCell(value: unknown): string {
   if (value === null || value === undefined) return '';
   if (typeof value === 'boolean') return value ? 'yes' : 'no';
-  if (typeof value === 'number') return value.toLocaleString('en-US');
+  if (typeof value === 'number') return NUMBER_FORMAT.format(value);
   if (Array.isArray(value)) return value.map(formatCell).join('\n');
   if (typeof value !== 'object') return formatText(String(value));
   return Object.entries(value)
@@ -49,8 +51,7 @@ export function formatRows(rows: Fields[], columns = Object.keys(rows[0] ?? {}))
 }
 
 /** Each field of `rows` must be text, a number or `null`. */
-export function formatRowsAsCsv(rows: Fields[]): string {
-  const columns = Object.keys(rows[0] ?? {});
+export function formatRowsAsCsv(rows: Fields[], columns: string[]): string {
   const cells = rows.map((row) => columns.map((column) => row[column] as string | number | null));
   return formatCsv([columns, ...cells]);
 }

@@ -4,6 +4,11 @@ import { formatErrorChain } from '../utils/format-error-chain';
 import { CliError, EXIT_CODES } from './cli-error';
 import { createProgram } from './create-program';
 
+// EPIPE means that a reader such as `head` has all the output that it needs.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
 try {
   loadEnvironmentFile({ quiet: true });
   await createProgram().parseAsync();

@@ -62,8 +62,10 @@ async function sendWithProgress(
   }
 }
 
-function formatCsvExport({ csvField = 'items' }: ApiCommand, body: Fields): string {
-  return formatRowsAsCsv(body[csvField] as Fields[]);
+function formatCsvExport(command: ApiCommand, body: Fields): string {
+  // Only a command with csvExport has the options that lead here.
+  const { field, columns } = command.csvExport!;
+  return formatRowsAsCsv(body[field] as Fields[], columns);
 }
 
 function formatResponse(command: ApiCommand, body: Fields, options: ControlOptions): string {

@@ -84,7 +84,7 @@ describe('files', () => {
 
     const { stdout } = await runOperator(`pos-keys create-missing --output ${outputPath}`);
 
-    expect(await readFile(outputPath, 'utf8')).toMatch(/,역삼주유소,pos_[\w-]{43}/);
+    expect(await readFile(outputPath, 'utf8')).toMatch(/"역삼주유소","pos_[\w-]{43}/);
     expect(stdout).not.toContain('pos_');
   });
 

@@ -43,7 +43,7 @@ export const cardsGroup: CommandGroup = {
         requireOption(createTextOption('--product-id <id>', 'the card product')),
         requireOption(createNumberOption('--card-count <count>', 'the number of cards')),
       ],
-      csvField: 'items',
+      csvExport: { field: 'items', columns: ['number', 'pin'] },
     },
   ],
 };

@@ -1,3 +1,4 @@
+import { settlementSchema } from '@gadeuk/contracts/finance';
 import type { CommandGroup } from '../api-command';
 import { createNumberOption, createTextOption, requireOption } from '../options';
 
@@ -104,7 +105,7 @@ export const reportsGroup: CommandGroup = {
         requireOption(createTextOption('--to <date>', 'the last date')),
         createTextOption('--station-id <id>', 'only this station'),
       ],
-      csvField: 'items',
+      csvExport: { field: 'items', columns: settlementSchema.keyof().options },
     },
   ],
 };

@@ -32,7 +32,7 @@ export function createImportCommand(
   return {
     ...fields,
     usage: 'import <file>',
-    csvField: 'rejectedRows',
+    csvExport: { field: 'rejectedRows', columns: ['rowNumber', 'reason'] },
     async buildBody(_options, [file = '']) {
       const path = resolveUserPath(file);
       const content = await readImportFile(path);

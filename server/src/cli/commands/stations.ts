@@ -98,7 +98,7 @@ export const posKeysGroup: CommandGroup = {
       description: 'Issue a POS key to every station that has no active one',
       examples: ['--output pos-keys.csv'],
       route: 'POST /operator/pos-keys',
-      csvField: 'items',
+      csvExport: { field: 'items', columns: ['id', 'stationId', 'stationName', 'key'] },
     },
     {
       usage: 'list <station-id>',

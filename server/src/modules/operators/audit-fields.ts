@@ -34,6 +34,7 @@ export function selectAuditParameters(body: unknown): AuditFields {
 
 export function selectAuditResult(statusCode: number, body: AuditFields): AuditFields {
   if (statusCode >= 400) return { code: body.code };
+  if (Array.isArray(body.items)) return { itemCount: body.items.length };
   return Object.fromEntries(
     Object.entries(body).filter(([name]) => name === 'id' || name.endsWith('Count')),
   );
