@@ -1,1 +1,86 @@
-export const payment = {};
+export const payment = {
+  title: 'Payment methods',
+  sheetTitle: 'Pay with',
+  last4: '•••• {{last4}}',
+  defaultBadge: 'Default',
+  addMethod: 'Add a card or wallet',
+  privacyNote: 'Card details go straight to the payment company. Gadeuk never stores them.',
+  offlineMessage: 'Connect to add or change a payment method.',
+  empty: {
+    title: 'No payment method yet',
+    message: 'Add one now, and leave your wallet in the car at every fill-up.',
+  },
+  manage: {
+    defaultMessage: 'Your fill-ups are paid with this unless you choose another.',
+    otherMessage: 'Make this the default to pay with it at every fill-up.',
+    makeDefault: 'Make default',
+    defaultFailed: "We couldn't change your default",
+    remove: 'Remove',
+    removeTitle: 'Remove {{name}}?',
+    removeMessage: 'Your receipts stay in your history, and you can add it again at any time.',
+    removeDefaultMessage: '{{name}} becomes your default. Your receipts stay in your history.',
+    confirmRemove: 'Yes, remove it',
+    keep: 'Keep it',
+    removeFailed: "We couldn't remove it",
+    inUse: 'It has a reservation or a payment in progress. Try again once that has finished.',
+  },
+  confirmation: {
+    heading: 'Security',
+    title: 'Confirm each payment',
+    subtitle: "With Face ID, a fingerprint or your phone's passcode",
+    unavailable: 'Set a screen lock on this phone to use this',
+    prompt: 'Turn off payment confirmation',
+    refused: "We couldn't confirm it's you, so this stays on.",
+  },
+  add: {
+    title: 'Add payment method',
+    kinds: { card: 'Card', wallet: 'Wallet' },
+    consent: {
+      title: 'First, agree to the terms',
+      message: 'We need your consent before we can keep a payment method for you.',
+      action: 'Review the terms',
+    },
+    discard: {
+      title: 'Leave without adding this card?',
+      message: "What you've typed will be cleared.",
+      stay: 'Keep typing',
+      leave: 'Leave',
+    },
+  },
+  card: {
+    number: 'Card number',
+    expiry: 'Expiry date',
+    passwordPrefix: 'First 2 PIN digits',
+    birthDateOrBusinessNumber: 'Date of birth or business number',
+    submit: 'Add card',
+    submitForOrder: 'Add card and continue',
+    failed: "We couldn't add this card",
+    errors: {
+      number: 'Check the card number.',
+      expiry: 'Enter it as MM/YY.',
+      expired: 'This card has expired.',
+      passwordPrefix: 'Enter 2 digits.',
+      birthDateOrBusinessNumber: 'Enter your birth date as YYMMDD, or a 10-digit business number.',
+    },
+  },
+  wallet: {
+    title: 'Pay with your wallet',
+    message:
+      "Choose your wallet and approve Gadeuk on its own page. You'll come straight back here.",
+    note: 'Linking is free. Nothing is charged until you fill up.',
+    submit: 'Link wallet',
+    submitForOrder: 'Link wallet and continue',
+    failed: "Your wallet wasn't linked",
+  },
+  failures: {
+    invalid_number: "Your card company doesn't know this number. Check it and try again.",
+    card_expired: 'This card has expired. Check the date, or use another card.',
+    invalid_credentials:
+      "The PIN or date of birth doesn't match this card. Check both and try again.",
+    card_declined: 'Your card company declined it. Nothing was charged. Try another card.',
+    setup_expired: 'That took too long. Nothing was charged. Please try again.',
+    gateway_unreachable:
+      "We couldn't reach the payment company. Nothing was charged. Please try again.",
+    cancelled: 'Nothing was changed or charged. You can try again whenever you like.',
+  },
+};
