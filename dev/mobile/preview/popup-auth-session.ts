@@ -25,5 +25,10 @@ export function createPopupAuthSession(apiBaseUrl: string): AuthSession {
       window.addEventListener('message', handleMessage);
     });
   }
-  return { redirectUri: `${apiBaseUrl}/dev/auth-return`, openPage };
+  return {
+    redirectUri: `${apiBaseUrl}/dev/auth-return`,
+    openPage,
+    // A popup's redirect never arrives as a link.
+    addRedirectListener: () => () => {},
+  };
 }
