@@ -9,5 +9,13 @@ export const eventsApi = api.injectEndpoints({
       transformResponse: (list: List<MemberEvent>) => list.items,
       providesTags: ['Events'],
     }),
+    getEvent: build.query<MemberEvent, string>({
+      query: (eventId) => `/events/${encodeURIComponent(eventId)}`,
+      providesTags: ['Events'],
+    }),
+    joinEvent: build.mutation<MemberEvent, string>({
+      query: (eventId) => ({ url: `/events/${encodeURIComponent(eventId)}/join`, method: 'POST' }),
+      invalidatesTags: ['Events', 'Discounts', 'CarWash'],
+    }),
   }),
 });

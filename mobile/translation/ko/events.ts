@@ -1,3 +1,48 @@
 import type { KoreanTranslation } from '../korean-translation';
 
-export const events: KoreanTranslation['events'] = {};
+export const events: KoreanTranslation['events'] = {
+  title: '이벤트',
+  detailTitle: '이벤트',
+  until: '{{date, monthDay}}까지',
+  rewardUntil: '{{reward}} · {{date, monthDay}}까지',
+  period: '{{startAt, date}} ~ {{endAt, monthDay}}',
+  imageFailed: '이미지를 불러오지 못했어요',
+  empty: {
+    title: '진행 중인 이벤트가 없어요',
+    message: '쿠폰, 세차권, 포인트를 드리는 새 이벤트가 열리면 여기와 홈에서 알려 드릴게요.',
+  },
+  badges: {
+    joined: '참여 완료',
+    ended: '종료',
+    lastDay: '오늘 마감',
+    daysLeft_other: 'D-{{count}}',
+  },
+  rewards: {
+    offered: '참여하면 바로 드려요',
+    received: '받은 혜택',
+    missed: '지난 혜택',
+    points_other: '{{count, number}}포인트',
+    perLitre: '리터당 {{value, won}} 쿠폰',
+    percent: '{{value}}% 할인 쿠폰',
+    fixed: '{{value, won}} 할인 쿠폰',
+    washCoupon: '세차 쿠폰',
+    pointTerms: '주유할 때 1포인트를 1원처럼 써요',
+    couponTerms: '{{validTo, date}}까지',
+    couponTermsWithMinimum: '{{minSpend, won}} 이상 주유 시 · {{validTo, monthDay}}까지',
+    washCouponTerms: '{{title}} · {{validTo, monthDay}}까지',
+    open: { points: '내 포인트 보기', coupon: '내 쿠폰 보기', washCoupon: '세차 쿠폰 보기' },
+  },
+  join: '참여하기',
+  verify: '본인 인증하고 참여하기',
+  fullMembersOnly: '정회원에게 드리는 혜택이에요. 본인 인증은 1분이면 끝나요.',
+  offline: '인터넷에 연결되어야 참여할 수 있어요.',
+  joined: '이벤트에 참여했어요',
+  ended: '종료된 이벤트예요',
+  seeOthers: '다른 이벤트 보기',
+  joinFailed: '이벤트에 참여하지 못했어요',
+  refusals: {
+    event_ended: '이벤트가 방금 끝났어요.',
+    joining_disabled: '참여 접수가 마감됐어요.',
+    reward_already_claimed: '이 휴대폰 번호로 이미 혜택을 받았어요.',
+  },
+};
