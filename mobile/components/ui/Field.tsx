@@ -26,6 +26,8 @@ interface FieldProps<Values extends FieldValues, ParsedValues> extends TextInput
   errorMessage: string;
   /** Rewrites typed or pasted text, for example to group digits. */
   formatText?: (text: string) => string;
+  /** Rewrites what is shown while the field is not focused, for example to mask a number. */
+  formatBlurredText?: (text: string) => string;
   trailing?: ReactNode;
 }
 
@@ -36,6 +38,7 @@ export function Field<Values extends FieldValues, ParsedValues>({
   label,
   errorMessage,
   formatText,
+  formatBlurredText,
   trailing,
   className,
   ...inputProps
@@ -62,7 +65,7 @@ export function Field<Values extends FieldValues, ParsedValues>({
         <TextInput
           ref={ref}
           aria-label={label}
-          value={value}
+          value={formatBlurredText && !isFocused ? formatBlurredText(value) : value}
           onChangeText={(text) => onChange(formatText ? formatText(text) : text)}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {
