@@ -1,5 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { createTestPhone, renderApp } from './support/render-app';
+import { closeApp, createTestPhone, renderApp } from './support/render-app';
 import { backend, server } from './support/test-server';
 
 it('opens the Home tab when the storage has a session', async () => {
@@ -23,7 +23,7 @@ it('shows the cached benefits after a cold start while offline', async () => {
   const user = await backend.createTestUser(server);
   await backend.grantTestPoints(server, user.id, 1_000);
   const phone = await createTestPhone(user);
-  const { closeApp } = await renderApp(phone);
+  await renderApp(phone);
   await screen.findByLabelText('Points, 1,000');
   await closeApp();
   phone.connectivity.setIsOnline(false);

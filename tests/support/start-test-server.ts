@@ -35,6 +35,8 @@ export async function startTestServer(databaseName: string, options: TestServerO
   await fastify.listen({ host: '127.0.0.1', port });
 
   async function stopServer() {
+    // A request that is still running fails once the database is closed.
+    dependencies.logger.level = 'silent';
     fastify.server.closeAllConnections();
     await fastify.close();
     await dependencies.database.destroy();

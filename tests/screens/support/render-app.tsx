@@ -1,4 +1,4 @@
-import { configure, renderAsync, screen } from '@testing-library/react-native';
+import { cleanupAsync, configure, renderAsync } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 // 'expo-router/testing-library' would install fake timers and a Reanimated mock that sheets reject.
 import { requireContext } from 'expo-router/build/testing-library/context-stubs';
@@ -57,7 +57,7 @@ export async function renderApp(phone: TestPhone, path = '/') {
 /** Ends the app's process: only the phone's storage remains. */
 export async function closeApp() {
   if (!runningStore) return;
-  await screen.unmountAsync();
+  await cleanupAsync();
   runningStore.dispatch(api.util.resetApiState());
   await runningStore.dispatch(saveState());
   runningStore.replaceReducer((state) => state);
@@ -70,3 +70,9 @@ beforeEach(() => {
 });
 
 afterEach(closeApp);
+
+// The test renderer has no native views, and the bottom sheet warns about that each time it opens.
+const printWarning = console.warn;
+console.warn = (message, ...values) => {
+  if (message !== "Couldn't find the scrollable node handle id!") printWarning(message, ...values);
+};
