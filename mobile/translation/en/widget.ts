@@ -1,1 +1,48 @@
-export const widget = {};
+export const widget = {
+  title: 'Home-screen widget',
+  previewLabel: 'Widget preview: {{description}}',
+  choiceTitle: 'What it shows',
+  choices: {
+    code: { title: 'Reservation code', subtitle: 'Your code, or a shortcut to your usual fill' },
+    benefits: { title: 'Benefits', subtitle: 'Card benefit left, coupons and points' },
+    nearest: { title: 'Nearest station', subtitle: 'Your price near where you last used Gadeuk' },
+  },
+  privacyNote:
+    'Anyone who sees your home screen can read the code. It disappears when it expires or your fill ends.',
+  stepsTitle: 'Add it to your home screen',
+  steps: {
+    hold: 'Touch and hold an empty spot on the home screen.',
+    openIos: 'Tap Edit, then Add Widget.',
+    openAndroid: 'Tap Widgets.',
+    choose: 'Find Gadeuk and add its widget.',
+  },
+  code: { until: 'Until {{expiresAt, time}}' },
+  fueling: { headline: 'Fueling', pump: 'Pump {{pumpId}}' },
+  noReservation: {
+    title: 'No reservation',
+    usualLabel: 'Your usual',
+    firstLabel: 'No card at the pump',
+    firstHeadline: 'Discounts, applied for you',
+    action: 'Pay for fuel',
+  },
+  benefits: {
+    cardLabel: 'Benefit left',
+    pointsLabel: 'Your points',
+    amount: '{{amount, won}}',
+    coupons_one: '{{count, number}} coupon',
+    coupons_other: '{{count, number}} coupons',
+    points: '{{pointBalance, number}} P',
+  },
+  nearest: {
+    label: 'Nearest · {{meters, distance}}',
+    price: '{{price, won}}',
+    asOfTime: 'As of {{time, time}}',
+    asOfDate: 'As of {{time, monthDay}}',
+  },
+  noData: {
+    label: 'Nothing to show yet',
+    headline: 'Open the app to update',
+    action: 'Open Gadeuk',
+  },
+  signedOut: { label: 'No card at the pump', headline: 'Pay less for fuel', action: 'Sign in' },
+};

@@ -1,3 +1,78 @@
 import type { KoreanTranslation } from '../korean-translation';
 
-export const notifications: KoreanTranslation['notifications'] = {};
+export const notifications: KoreanTranslation['notifications'] = {
+  title: '알림',
+  bellLabel: '알림, 안 읽은 알림 {{unreadCount, number}}개',
+  inbox: {
+    unread: '안 읽음',
+    unreadCount: '안 읽은 알림 {{unreadCount, number}}개',
+    markAllRead: '모두 읽음',
+    markFailed: '읽음으로 표시하지 못했어요',
+    today: '오늘 {{time, time}}',
+    emptyTitle: '아직 받은 알림이 없어요',
+    emptyMessage: '할인을 놓치지 않도록 쿠폰이 만료되기 전에 여기로 알려 드릴게요.',
+  },
+  types: { event: '이벤트', couponExpiry: '쿠폰', dormancy: '계정' },
+  event: {
+    title: '(광고) {{title}}',
+    body: '가득의 새 이벤트가 {{endAt, monthDay}}까지 열려요.',
+    contact: '가득 · 문의 {{contact}}',
+    defaultContact: '더보기 > 고객센터',
+    optOut: '무료 수신거부: 더보기 > 알림',
+  },
+  couponExpiry: {
+    fuel: '주유 쿠폰이 곧 만료돼요',
+    wash: '세차 쿠폰이 곧 만료돼요',
+    body: '{{title}}, {{validTo, monthDay}}까지 쓸 수 있어요.',
+  },
+  dormancy: {
+    title: '휴면 상태가 해제됐어요',
+    body: '{{dormantAt, date}}에 휴면 계정이 되었다가, 다시 로그인해서 혜택까지 그대로 복구됐어요.',
+  },
+  codeReminder: {
+    title: '예약 번호가 5분 뒤에 만료돼요',
+    body: '{{stationName}}에서 {{expiresAt, time}}까지 사용해 주세요. 만료되면 결제되지 않아요.',
+  },
+  dormancyReminder: {
+    title: '가득 계정이 휴면 상태가 됐어요',
+    body: '{{deletionAt, date}} 전에 로그인하면 포인트, 쿠폰, 카드가 그대로 유지돼요. 그 뒤에는 계정이 삭제돼요.',
+  },
+  channels: {
+    reservation: '주유 예약',
+    coupons: '쿠폰',
+    events: '이벤트·혜택 (광고)',
+    account: '계정',
+  },
+  permission: {
+    title: '이 휴대폰에서 알림을 허용해 주세요',
+    message: '허용하기 전에는 알림함에서만 볼 수 있어요.',
+    allow: '허용하기',
+    blockedTitle: '휴대폰에서 알림이 꺼져 있어요',
+    blockedMessage: '설정에서 가득의 알림을 켜 주세요.',
+    openSettings: '설정 열기',
+    reminderTitle: '만료 전에 알려 드릴까요?',
+    reminderMessage: '예약 번호가 만료되기 5분 전에 알림을 보내요.',
+    reminderAction: '알림 받기',
+  },
+  settings: {
+    title: '알림 설정',
+    on: '켜짐',
+    off: '꺼짐',
+    notAllowed: '권한 필요',
+    switchTitle: '알림 받기',
+    switchSubtitle: '꺼도 알림함에서는 볼 수 있어요.',
+    topicsTitle: '이럴 때 알려 드려요',
+    topics: {
+      code: { title: '예약 번호', subtitle: '만료 5분 전' },
+      coupon: { title: '쿠폰', subtitle: '만료 3일 전' },
+      dormancy: { title: '휴면 계정', subtitle: '삭제 30일 전' },
+    },
+    marketingSection: '마케팅 수신 동의 (선택)',
+    marketingTitle: '이벤트·혜택 소식',
+    marketingSubtitle: '오전 8시부터 오후 9시까지만 보내요',
+    marketingDocument: '동의 내용 보기',
+    marketingGranted: '광고성 정보 수신에 동의했어요',
+    marketingWithdrawn: '광고성 정보 수신 동의를 철회했어요',
+    marketingRecorded: '가득에서 {{date, date}}에 처리했어요.',
+  },
+};
