@@ -4,6 +4,8 @@ import type { Coordinates } from '@gadeuk/contracts/coordinates';
 export type LocationPermission = 'undetermined' | 'granted' | 'denied' | 'blocked';
 
 export interface LocationService {
+  /** How long the app waits for `getCurrentPosition` before it uses the fallback area. */
+  timeoutMs: number;
   getPermission(): Promise<LocationPermission>;
   requestPermission(): Promise<LocationPermission>;
   getLastKnownPosition(): Promise<Coordinates | null>;

@@ -2,6 +2,7 @@ import type { Coordinates } from '@gadeuk/contracts/coordinates';
 import type { LocationPermission, LocationService } from '@/services/location';
 
 export class FakeLocation implements LocationService {
+  timeoutMs = 8_000;
   /** Gangnam, where the seed's stations are dense. */
   position: Coordinates = { lat: 37.4979, lng: 127.0325 };
   permission: LocationPermission = 'granted';

@@ -2,6 +2,8 @@ import type { Coordinates } from '@gadeuk/contracts/coordinates';
 import * as Location from 'expo-location';
 import type { LocationPermission, LocationService } from '../location';
 
+const MAX_POSITION_AGE_MS = 60 * 60 * 1000;
+
 function convertPermission({
   granted,
   canAskAgain,
@@ -17,12 +19,13 @@ function convertPosition({ coords }: Location.LocationObject): Coordinates {
 }
 
 export const deviceLocation: LocationService = {
+  timeoutMs: 8_000,
   getPermission: async () => convertPermission(await Location.getForegroundPermissionsAsync()),
   requestPermission: async () =>
     convertPermission(await Location.requestForegroundPermissionsAsync()),
   getCurrentPosition: async () => convertPosition(await Location.getCurrentPositionAsync()),
   async getLastKnownPosition() {
-    const position = await Location.getLastKnownPositionAsync();
+    const position = await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS });
     return position && convertPosition(position);
   },
 };

@@ -1,1 +1,25 @@
-export const home = {};
+export const home = {
+  savedThisMonth: 'Saved this month',
+  offlineMessage: 'Your code and cards still work. Paying needs a connection.',
+  memberPrompt: {
+    title: 'Get member-only prices',
+    message: 'Verify your phone once and save on every litre.',
+    action: 'Verify',
+  },
+  stations: {
+    nearest: 'Nearest stations',
+    personalized: 'Recommended for you',
+    map: 'Map',
+    mapLabel: 'See stations on the map',
+    emptyTitle: 'No stations to show yet',
+    emptyMessage: 'No station takes app payment for {{fuel}} yet. The map shows all the others.',
+  },
+  reasons: {
+    visited: 'You filled up here {{visitCount}} of the last {{orderCount}} times',
+    visitedLast: 'You filled up here last time',
+    lowestPrice: 'Lowest price in the area',
+    belowAverage: '{{savingPerLitre, won}}/L below the area average',
+    nearest: 'The closest station',
+    nearby: 'A short drive away',
+  },
+};

@@ -1,3 +1,62 @@
 import type { KoreanTranslation } from '../korean-translation';
 
-export const station: KoreanTranslation['station'] = {};
+export const station: KoreanTranslation['station'] = {
+  title: '주유소 정보',
+  refuel: '여기서 주유',
+  distanceFromArea: '{{areaName}}에서 {{distance, distance}}',
+  services: { self: '셀프 주유', attended: '직원 주유', carWash: '세차장' },
+  card: {
+    self: '셀프',
+    carWash: '세차',
+    pumpPrice: '판매가',
+    pumpAmount: '판매가 {{price, won}}',
+    stalePrice: '{{age}} 가격',
+    noOrders: '앱 결제 불가',
+  },
+  age: {
+    now: '방금',
+    minutes: '{{count}}분 전',
+    hours_other: '{{count}}시간 전',
+    days_other: '{{count}}일 전',
+  },
+  prices: {
+    caption: '리터당 · {{age}} 업데이트',
+    pump: '판매가',
+    yours: '내 가격',
+    notSold: '판매 안 함',
+    pumpLabel: '{{fuel}}, 판매가 {{pumpPrice, won}}',
+    effectiveLabel: '{{fuel}}, 판매가 {{pumpPrice, won}}, 내 가격 {{effectivePrice, won}}',
+    staleTitle: '{{age}}에 올라온 가격이에요',
+    staleMessage: '현장 가격과 다를 수 있어요.',
+  },
+  memberDiscount: {
+    title: '정회원 전용 리터당 {{amount, won}} 할인',
+    message: '멤버십 카드, 쿠폰과 중복 적용돼요',
+    lockedMessage: '휴대폰 인증만 하면 바로 받을 수 있어요.',
+    unlock: '인증하기',
+  },
+  noOrders: {
+    title: '앱 결제가 안 되는 주유소예요',
+    message: '현장에서 결제해 주세요. 가득 할인은 적용되지 않아요.',
+  },
+  history: {
+    title: '최근 30일 {{fuel}} 가격',
+    down: '{{amount, won}} 내림',
+    up: '{{amount, won}} 오름',
+    unchanged: '변동 없음',
+    first: '{{date, monthDay}} · {{price, won}}',
+    today: '오늘 · {{price, won}}',
+    chartLabel: '판매가 그래프. 최저 {{minPrice, won}}, 최고 {{maxPrice, won}}.',
+    empty: '가격이 이틀 이상 쌓이면 그래프를 보여 드릴게요.',
+    error: '가격 추이를 불러오지 못했어요.',
+  },
+  directions: {
+    action: '길안내',
+    title: '길안내',
+    message: '{{name}}까지 안내할 앱을 골라 주세요.',
+    apps: { kakao: '카카오맵', naver: '네이버 지도', tmap: '티맵' },
+    missingTitle: '{{app}} 앱이 없어요',
+    missingMessage: '설치하거나 다른 앱을 골라 주세요.',
+    install: '설치하기',
+  },
+};

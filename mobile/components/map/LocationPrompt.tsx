@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/Field';
+import { LinkButton } from '@/components/ui/LinkButton';
+import { Text } from '@/components/ui/Text';
+import { useLocationPermission } from '@/hooks/useLocationPermission';
+import { getErrorMessageKey } from '@/store/api-error';
+
+/** Asks for the location consent and permission. Renders nothing once both are given. */
+export function LocationPrompt(): ReactNode {
+  const { t } = useTranslation();
+  const { permission, hasConsent, requestPermission, isSavingConsent, consentError } =
+    useLocationPermission();
+
+  if (permission === undefined || permission === 'granted') return null;
+  if (hasConsent) {
+    const isBlocked = permission === 'blocked';
+    return (
+      <Banner
+        tone="tint"
+        icon="navigate-circle-outline"
+        title={t('map.location.offTitle')}
+        message={t(isBlocked ? 'map.location.blockedMessage' : 'map.location.offMessage')}
+        action={{
+          label: t(isBlocked ? 'map.location.openSettings' : 'map.location.turnOn'),
+          onPress: requestPermission,
+        }}
+      />
+    );
+  }
+  return (
+    <View className="gap-2 rounded-2xl bg-tint py-3 pl-4 pr-3">
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 items-start">
+          <Text weight="semibold">{t('map.location.consentTitle')}</Text>
+          <LinkButton
+            label={t('map.location.terms')}
+            onPress={() => router.push('/legal/location')}
+          />
+        </View>
+        <Button
+          size="small"
+          label={t('map.location.agree')}
+          isLoading={isSavingConsent}
+          onPress={requestPermission}
+          className="max-w-[50%]"
+        />
+      </View>
+      {consentError !== undefined && <FieldError message={t(getErrorMessageKey(consentError))} />}
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import { type Coordinates, SEOUL_CITY_HALL } from '@gadeuk/contracts/coordinates';
+
+export type LocationSource = 'device' | 'lastKnown' | 'default';
+
+interface KnownPositions {
+  currentPosition?: Coordinates | null;
+  /** The operating system's last position, which is available before `currentPosition`. */
+  lastKnownPosition?: Coordinates | null;
+  /** The later of the app's last position and the last searched place, which has a name. */
+  lastKnownArea?: Coordinates & { name?: string };
+}
+
+interface ResolvedLocation extends Coordinates {
+  source: LocationSource;
+  name?: string;
+}
+
+export function resolveLocation({
+  currentPosition,
+  lastKnownPosition,
+  lastKnownArea,
+}: KnownPositions): ResolvedLocation {
+  if (currentPosition) return { ...currentPosition, source: 'device' };
+  const fallback = lastKnownPosition ?? lastKnownArea;
+  return fallback
+    ? { ...fallback, source: 'lastKnown' }
+    : { ...SEOUL_CITY_HALL, source: 'default' };
+}
