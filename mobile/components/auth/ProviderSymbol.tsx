@@ -1,5 +1,6 @@
 import type { Provider } from '@gadeuk/contracts/accounts';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { PROVIDER_COLORS } from '@/constants/provider-colors';
 
@@ -23,5 +24,27 @@ export function ProviderSymbol({
     <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
       <Path d={SYMBOL_PATHS[provider]} fill={PROVIDER_COLORS[provider].symbol} fillRule="evenodd" />
     </Svg>
+  );
+}
+
+/** The symbol on a disc of the provider's colour. */
+export function ProviderBadge({
+  provider,
+  diameter,
+}: {
+  provider: Provider;
+  diameter: number;
+}): ReactNode {
+  return (
+    <View
+      className="items-center justify-center rounded-full"
+      style={{
+        width: diameter,
+        height: diameter,
+        backgroundColor: PROVIDER_COLORS[provider].background,
+      }}
+    >
+      <ProviderSymbol provider={provider} size={Math.round(diameter * 0.56)} />
+    </View>
   );
 }

@@ -1,0 +1,1 @@
+export { LocationConsentScreen as default } from '@/components/terms/LocationConsentScreen';

@@ -1,0 +1,1 @@
+export { LegalIndexScreen as default } from '@/components/legal/LegalIndexScreen';

@@ -1,0 +1,43 @@
+import type { User } from '@gadeuk/contracts/accounts';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Logo } from '@/components/ui/Logo';
+import { Text } from '@/components/ui/Text';
+
+export function ProfileCard({ user }: { user: User }): ReactNode {
+  const { t } = useTranslation();
+  const isFullMember = user.memberLevel === 'full';
+  return (
+    <View className="gap-4 overflow-hidden rounded-card bg-inverse p-5">
+      <View className="absolute -right-5 top-3 opacity-70">
+        <Logo size={148} dropColor="inverseTrack" gaugeColor="inverse" />
+      </View>
+      <View accessible className="items-start">
+        <Badge
+          label={t(`common.memberLevels.${user.memberLevel}`)}
+          tone={isFullMember ? 'brand' : 'tint'}
+        />
+        <Text size="title" weight="bold" color="onInverse" className="mt-3">
+          {user.name ?? t('auth.account.unnamedUser')}
+        </Text>
+        <Text size="caption" color="onInverseMuted">
+          {t('auth.account.memberSince', { createdAt: user.createdAt })}
+        </Text>
+      </View>
+      {!isFullMember && (
+        <View className="gap-2.5">
+          <Text color="onInverseSuccess">{t('auth.flow.benefitTitle')}</Text>
+          <Button
+            size="small"
+            label={t('auth.account.verify')}
+            onPress={() => router.navigate('/verify')}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
