@@ -36,7 +36,7 @@ function FallbackArtwork(): ReactNode {
 export function EventArtwork({ imageUrl }: { imageUrl: string }): ReactNode {
   const [failedUrl, setFailedUrl] = useState<string>();
   return (
-    <View className="absolute inset-0 bg-inverse">
+    <View className="absolute inset-0 bg-inverse" style={{ pointerEvents: 'none' }}>
       {failedUrl === imageUrl ? (
         <FallbackArtwork />
       ) : (
@@ -46,7 +46,7 @@ export function EventArtwork({ imageUrl }: { imageUrl: string }): ReactNode {
           contentFit="cover"
           contentPosition="right"
           onError={() => setFailedUrl(imageUrl)}
-          style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}
+          style={StyleSheet.absoluteFill}
         />
       )}
     </View>

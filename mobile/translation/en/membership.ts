@@ -1,1 +1,150 @@
-export const membership = {};
+export const membership = {
+  title: 'Membership',
+  buyCard: 'Buy card',
+  registerCard: 'Register card',
+  cardName: '{{tier}} card',
+  discountPerLitre: '{{amount, won}}/L off',
+  barcode: 'Barcode {{digits}}',
+  cacheAge: { today: '{{time, time}} today', earlier: '{{time, time}} on {{time, monthDay}}' },
+  asOf: 'Benefits as of {{age}}.',
+  offline: {
+    listTitle: "You're offline. Your barcodes still work.",
+    detailTitle: "You're offline. Your barcode still works.",
+    disabledActions: 'Buying and registering need a connection.',
+  },
+  empty: {
+    title: 'No cards yet',
+    message:
+      'A membership card takes money off every litre, automatically. Buy one, or register a card you already have.',
+  },
+  face: {
+    benefitLeft: 'Benefit left',
+    usedUp: 'Benefit used up',
+    expired: 'Expired',
+    until: 'Until {{date, date}}',
+    ended: 'Ended {{date, date}}',
+    label: '{{tier}} card ending {{lastDigits}}, {{amount, won}} left, until {{date, date}}',
+    expiredLabel: '{{tier}} card ending {{lastDigits}}, expired',
+  },
+  savings: {
+    title: 'Your cards have saved you {{amount, won}}',
+    message_one: 'Across {{count, number}} fill-up',
+    message_other: 'Across {{count, number}} fill-ups',
+  },
+  detail: {
+    benefits: 'Benefits',
+    total: 'Total',
+    used: 'Used',
+    remaining: 'Remaining',
+    unused: 'Expired unused',
+    number: 'Card number',
+    hint: 'Applied for you when you pay in the app. At the till, show the barcode.',
+    usedUp: {
+      title: "You've used this card's whole benefit",
+      message: 'A new card keeps the discount going.',
+    },
+    expired: {
+      title: 'This card has expired',
+      message: 'A new card brings the discount back.',
+    },
+  },
+  added: {
+    title: 'Your {{tier}} card is ready',
+    message: '{{amount, won}} a litre comes off your next fill-up automatically.',
+    viewCard: 'View card',
+  },
+  buy: {
+    benefitLimit: 'Fuel discounts up to',
+    validity_one: '{{count}} month',
+    validity_other: '{{count}} months',
+    included: 'With the {{tier}} card',
+    discountTitle: '{{amount, won}} off every litre',
+    discountMessage: 'Until you have saved {{amount, won}}',
+    washTitle_one: '{{count}} free car wash',
+    washTitle_other: '{{count}} free car washes',
+    washMessage: 'The coupons arrive with the card',
+    validityTitle_one: 'Valid for {{count}} month',
+    validityTitle_other: 'Valid for {{count}} months',
+    validityMessage: 'One payment, no renewal',
+    submit: 'Buy for {{price, won}}',
+    purchasing: 'Waiting for the store',
+    offline: 'Buying a card needs a connection.',
+    storeUnavailable: {
+      title: "The store isn't available",
+      message:
+        "Cards can't be bought on this phone right now. If you already have a card, you can register it.",
+    },
+    failures: {
+      cancelled: { title: 'Purchase cancelled', message: 'Nothing was charged.' },
+      failed: {
+        title: "The purchase didn't go through",
+        message: 'Nothing was charged. Check your payment method in the store and try again.',
+      },
+      unavailable: {
+        title: "The store isn't responding",
+        message: 'Nothing was charged. Please try again later.',
+      },
+      unreachable: {
+        title: "We couldn't start the purchase",
+        message: 'Nothing was charged. Check your connection and try again.',
+      },
+    },
+  },
+  pending: {
+    title: 'Paid. Your card is on its way',
+    confirming: "We're confirming your purchase with the store.",
+    delayed:
+      "It's taking longer than usual. You can close the app: we'll add the card as soon as we can, and you won't be charged again.",
+    bannerMessage: "You won't be charged again.",
+    details: 'Details',
+    checking: 'Checking',
+    checkAgain: 'Check again',
+    consentRequired: 'Agree to the required terms and we will add your card.',
+    reviewTerms: 'Review the terms',
+    rejectedTitle: "The store didn't confirm your purchase",
+    rejectedMessage:
+      'No card was added. If the store charged you, contact support with its receipt.',
+    contactSupport: 'Contact support',
+    dismiss: 'Dismiss',
+  },
+  register: {
+    verification: {
+      title: 'Verify your identity first',
+      message:
+        "A card's benefit belongs to one person, so we check your phone number once. It takes a minute.",
+      action: 'Verify identity',
+    },
+    steps: { verify: 'Verify', details: 'Card details' },
+    number: 'Card number',
+    numberPlaceholder: '16 digits',
+    numberIncomplete: 'Enter all 16 digits.',
+    numberInvalid: "That isn't a valid card number. Check for a mistyped digit.",
+    pin: 'PIN',
+    pinPlaceholder: '6 digits',
+    pinIncomplete: 'Enter the 6-digit PIN.',
+    showPin: 'Show PIN',
+    hidePin: 'Hide PIN',
+    hint: 'The PIN came with your card. A card can be linked to one account.',
+    submit: 'Register',
+    offline: 'Registering a card needs a connection.',
+    failed: "We couldn't register this card",
+    lockedTitle: 'Too many wrong tries',
+    lockedMessage_one: 'Registration is locked to protect the card. Try again in {{count}} minute.',
+    lockedMessage_other:
+      'Registration is locked to protect the card. Try again in {{count}} minutes.',
+    refusals: {
+      card_credentials_invalid: {
+        title: "The number and PIN don't match",
+        message: 'Check both and try again. 5 wrong tries lock registration for up to an hour.',
+      },
+      card_already_linked: {
+        title: 'This card belongs to another account',
+        message: "Sign in with that account, or contact support if it isn't yours.",
+      },
+      card_expired: {
+        title: 'This card has expired',
+        message: "It can't be registered any more. You can buy a new card instead.",
+      },
+    },
+  },
+};

@@ -1,0 +1,1 @@
+export { BuyCardScreen as default } from '@/components/membership/BuyCardScreen';

@@ -1,0 +1,1 @@
+export { RegisterCardScreen as default } from '@/components/membership/RegisterCardScreen';

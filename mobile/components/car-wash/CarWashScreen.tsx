@@ -1,0 +1,60 @@
+import type { WashCoupon } from '@gadeuk/contracts/car-wash';
+import { type ReactNode, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { TabHeader } from '@/components/ui/Header';
+import { Screen, useScreenContentStyle } from '@/components/ui/Screen';
+import { useCarWash } from '@/hooks/useCarWash';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { groupVouchers } from '@/utils/car-wash';
+import { CarWashSummary } from './CarWashSummary';
+import { CouponsPlaceholder } from './CouponsPlaceholder';
+import { IssueVoucherFooter } from './IssueVoucherFooter';
+import { PastVouchers } from './PastVouchers';
+import { WashCouponRow } from './WashCouponRow';
+
+export function CarWashScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { today, vouchers, couponsQuery } = useCarWash();
+  const listRef = useRef<FlatList<WashCoupon>>(null);
+  const contentStyle = useScreenContentStyle();
+  const refreshControl = useRefreshControl(couponsQuery.refetch);
+  const { currentVouchers, pastVouchers } = groupVouchers(vouchers, today);
+  const coupons = couponsQuery.data ?? [];
+  const hasNoCoupons = couponsQuery.data?.length === 0;
+
+  return (
+    <Screen>
+      <TabHeader title={t('carWash.title')} />
+      <FlatList
+        ref={listRef}
+        data={coupons}
+        renderItem={({ item, index }) => (
+          <WashCouponRow
+            coupon={item}
+            today={today}
+            isFirst={index === 0}
+            isLast={index === coupons.length - 1}
+          />
+        )}
+        contentContainerStyle={{ ...contentStyle, gap: 0 }}
+        refreshControl={refreshControl}
+        ListHeaderComponent={
+          <CarWashSummary currentVouchers={currentVouchers} couponCount={coupons.length} />
+        }
+        ListEmptyComponent={
+          <CouponsPlaceholder query={couponsQuery} isCompact={currentVouchers.length > 0} />
+        }
+        ListFooterComponent={<PastVouchers vouchers={pastVouchers} />}
+      />
+      {!hasNoCoupons && (
+        <IssueVoucherFooter
+          nextCoupon={coupons[0]}
+          vouchers={vouchers}
+          today={today}
+          onIssued={() => listRef.current?.scrollToOffset({ offset: 0 })}
+        />
+      )}
+    </Screen>
+  );
+}

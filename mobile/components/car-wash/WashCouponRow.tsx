@@ -1,0 +1,72 @@
+import type { WashCoupon } from '@gadeuk/contracts/car-wash';
+import { countDaysBetween } from '@gadeuk/contracts/seoul-time';
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useLanguage } from '@/hooks/useLanguage';
+import { formatDate, formatMonthDay } from '@/utils/format';
+
+const MAX_BADGE_DAY_COUNT = 30;
+const MAX_URGENT_DAY_COUNT = 7;
+
+function DaysLeftBadge({ dayCount }: { dayCount: number }): ReactNode {
+  const { t } = useTranslation();
+  if (dayCount > MAX_BADGE_DAY_COUNT) return null;
+  return (
+    <Badge
+      tone={dayCount <= MAX_URGENT_DAY_COUNT ? 'danger' : 'tint'}
+      label={
+        dayCount === 0
+          ? t('carWash.coupons.lastDay')
+          : t('carWash.coupons.daysLeft', { count: dayCount })
+      }
+    />
+  );
+}
+
+interface WashCouponRowProps {
+  coupon: WashCoupon;
+  today: string;
+  /** The first coupon is the one that the next voucher uses. */
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** The rows of a virtualised list, which together look like one card. */
+export function WashCouponRow({ coupon, today, isFirst, isLast }: WashCouponRowProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const isThisYear = coupon.validTo.slice(0, 4) === today.slice(0, 4);
+  const date = (isThisYear ? formatMonthDay : formatDate)(coupon.validTo, language);
+
+  return (
+    <View
+      accessible
+      role="listitem"
+      className={clsx(
+        'flex-row items-center gap-3 border-x border-b border-border bg-surface px-4 py-3',
+        isFirst && 'rounded-t-card border-t',
+        isLast && 'rounded-b-card',
+      )}
+    >
+      <View className="h-11 w-11 items-center justify-center rounded-field bg-tint">
+        <Icon name="sparkles" />
+      </View>
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text weight="semibold" className="shrink">
+            {coupon.title}
+          </Text>
+          <DaysLeftBadge dayCount={countDaysBetween(today, coupon.validTo)} />
+        </View>
+        <Text size="caption" color="textMuted">
+          {t(isFirst ? 'carWash.coupons.next' : 'carWash.coupons.until', { date })}
+        </Text>
+      </View>
+    </View>
+  );
+}
