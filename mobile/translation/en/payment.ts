@@ -14,7 +14,7 @@ export const payment = {
     defaultMessage: 'Your fill-ups are paid with this unless you choose another.',
     otherMessage: 'Make this the default to pay with it at every fill-up.',
     makeDefault: 'Make default',
-    defaultFailed: "We couldn't change your default",
+    makeDefaultFailed: "We couldn't change your default",
     remove: 'Remove',
     removeTitle: 'Remove {{name}}?',
     removeMessage: 'Your receipts stay in your history, and you can add it again at any time.',

@@ -16,7 +16,7 @@ export const payment: KoreanTranslation['payment'] = {
     defaultMessage: '따로 고르지 않으면 이 결제수단으로 결제돼요.',
     otherMessage: '기본으로 설정하면 주유할 때마다 이 결제수단으로 결제돼요.',
     makeDefault: '기본 결제수단으로 설정',
-    defaultFailed: '기본 결제수단을 바꾸지 못했어요',
+    makeDefaultFailed: '기본 결제수단을 바꾸지 못했어요',
     remove: '삭제',
     removeTitle: '{{name}} 결제수단을 삭제할까요?',
     removeMessage: '영수증은 주유 내역에 그대로 남고, 언제든 다시 등록할 수 있어요.',

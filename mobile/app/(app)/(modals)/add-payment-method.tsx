@@ -1,0 +1,1 @@
+export { AddPaymentMethodScreen as default } from '@/components/payment/AddPaymentMethodScreen';

@@ -1,0 +1,95 @@
+import type { PaymentMethod } from '@gadeuk/contracts/payments';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { WalletIllustration } from '@/components/more/Illustrations';
+import { Badge } from '@/components/ui/Badge';
+import { Banner } from '@/components/ui/Banner';
+import { CardList } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { Note } from '@/components/ui/Note';
+import { Sheet } from '@/components/ui/Sheet';
+import { getApiError, getErrorMessageKey } from '@/store/api-error';
+import { playHaptic } from '@/utils/haptics';
+import { type PaymentMethodActionResult, PaymentMethodActions } from './PaymentMethodActions';
+import { PaymentMethodIcon } from './PaymentMethodIcon';
+
+function ActionErrorBanner({ action, error }: PaymentMethodActionResult): ReactNode {
+  const { t } = useTranslation();
+  if (!error) return null;
+  const isInUse = getApiError(error).code === 'payment_method_in_use';
+  return (
+    <Banner
+      tone="danger"
+      icon="alert-circle-outline"
+      title={t(`payment.manage.${action}Failed`)}
+      message={t(isInUse ? 'payment.manage.inUse' : getErrorMessageKey(error))}
+    />
+  );
+}
+
+/** `methods` is newest first. */
+export function PaymentMethodList({ methods }: { methods: PaymentMethod[] }): ReactNode {
+  const { t } = useTranslation();
+  // The selection outlives isSheetOpen, so that the sheet keeps its content while it closes.
+  const [selectedMethod, setSelectedMethod] = useState<PaymentMethod>();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [lastResult, setLastResult] = useState<PaymentMethodActionResult>();
+  const closeSheet = (): void => setIsSheetOpen(false);
+
+  function openSheet(method: PaymentMethod): void {
+    setLastResult(undefined);
+    setSelectedMethod(method);
+    setIsSheetOpen(true);
+  }
+
+  function handleFinish(result: PaymentMethodActionResult): void {
+    playHaptic(result.error ? 'error' : 'success');
+    setLastResult(result);
+    closeSheet();
+  }
+
+  return (
+    <>
+      {lastResult && <ActionErrorBanner {...lastResult} />}
+      {methods.length === 0 ? (
+        <EmptyState
+          illustration={<WalletIllustration />}
+          title={t('payment.empty.title')}
+          message={t('payment.empty.message')}
+        />
+      ) : (
+        <>
+          <CardList>
+            {methods.map((method) => (
+              <ListRow
+                key={method.id}
+                leading={<PaymentMethodIcon kind={method.kind} />}
+                title={method.label}
+                subtitle={t('payment.last4', { last4: method.last4 })}
+                trailing={method.isDefault && <Badge label={t('payment.defaultBadge')} />}
+                onPress={() => openSheet(method)}
+              />
+            ))}
+          </CardList>
+          <Note icon="lock-closed-outline" text={t('payment.privacyNote')} />
+        </>
+      )}
+      <Sheet isOpen={isSheetOpen} onClose={closeSheet}>
+        {selectedMethod && (
+          <PaymentMethodActions
+            key={selectedMethod.id}
+            method={selectedMethod}
+            nextDefaultMethod={
+              selectedMethod.isDefault
+                ? methods.find(({ id }) => id !== selectedMethod.id)
+                : undefined
+            }
+            onFinish={handleFinish}
+            onCancel={closeSheet}
+          />
+        )}
+      </Sheet>
+    </>
+  );
+}
