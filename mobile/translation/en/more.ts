@@ -13,7 +13,7 @@ export const more = {
   systemPreference: 'Same as phone',
   settingNotSaved: "Your change wasn't saved",
   legal: 'Terms and licences',
-  version: 'Version',
+  version: 'Gadeuk version {{version}}',
   comingSoon: 'Coming soon',
   plannedServices: {
     roadside: 'Roadside assistance',

@@ -15,7 +15,7 @@ export const more: KoreanTranslation['more'] = {
   systemPreference: '휴대폰 설정대로',
   settingNotSaved: '변경한 설정을 저장하지 못했어요',
   legal: '약관 및 라이선스',
-  version: '앱 버전',
+  version: '가득 버전 {{version}}',
   comingSoon: '준비 중',
   plannedServices: { roadside: '긴급 출동', maintenance: '차량 정비', rental: '렌터카' },
   deleteAccount: '회원 탈퇴',
