@@ -1,8 +1,10 @@
 import { combineSlices, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 import { api } from './api';
+import { cartSlice } from './cart';
 import { connectionSlice } from './connection';
 import { deviceValuesSlice } from './device-values';
 import { offlineCacheSlice } from './offline-cache';
+import { orderAttemptSlice } from './order-attempt';
 import { sessionSlice } from './session';
 import type { ThunkDependencies } from './thunk-dependencies';
 
@@ -12,6 +14,8 @@ export const rootReducer = combineSlices(
   connectionSlice,
   deviceValuesSlice,
   offlineCacheSlice,
+  cartSlice,
+  orderAttemptSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;

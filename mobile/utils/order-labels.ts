@@ -11,3 +11,12 @@ export function getOrderAmountLabel(order: FuelOrder, t: TFunction): string {
   if (order.requestedLitres !== null) return t('order.litres', { litres: order.requestedLitres });
   return t('order.won', { amount: order.requestedAmount });
 }
+
+/** `Gasoline ₩50,000` */
+export function getOrderLabel(order: FuelOrder, t: TFunction): string {
+  return `${t(`common.fuelTypes.${order.fuelType}`)} ${getOrderAmountLabel(order, t)}`;
+}
+
+export function getFuelingTitle({ pumpId }: FuelOrder, t: TFunction): string {
+  return pumpId ? t('reservation.fueling.titleAtPump', { pumpId }) : t('reservation.fueling.title');
+}

@@ -1,0 +1,1 @@
+export { FuelOrderScreen as default } from '@/components/order/FuelOrderScreen';

@@ -1,0 +1,1 @@
+export { ReservationScreen as default } from '@/components/reservation/ReservationScreen';

@@ -1,0 +1,103 @@
+import { type Quote, sumDiscountLines } from '@gadeuk/contracts/orders';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
+import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { useCachedQuery } from '@/hooks/useCachedQuery';
+import type { OrderQuote } from '@/hooks/useOrderQuote';
+import type { OrderStation } from '@/hooks/useOrderStation';
+import type { OrderForm } from '@/utils/order-form';
+import { isStationError } from '@/utils/order-station';
+import { DiscountLines } from './DiscountLines';
+import { DiscountCardPlaceholder } from './FuelOrderSkeleton';
+import { PointsRow } from './PointsRow';
+import { RetryBanner } from './RetryBanner';
+import { UnusedCoupons } from './UnusedCoupons';
+
+function DiscountCard({ form, quote }: { form: OrderForm; quote: Quote }): ReactNode {
+  const { t } = useTranslation();
+  const lines = quote.discountLines;
+  const amount = sumDiscountLines(lines);
+  const totalKey = form.amountMode === 'fullTank' ? 'maxTotal' : 'total';
+  return (
+    <Card className="gap-1.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <Text role="heading" weight="semibold">
+          {t(amount > 0 ? 'order.discounts.title' : 'order.discounts.noneTitle')}
+        </Text>
+        {amount > 0 && (
+          <Badge tone="success" label={t(`order.discounts.${totalKey}`, { amount })} />
+        )}
+      </View>
+      <DiscountLines
+        lines={lines.filter(({ source }) => ['membership', 'coupon'].includes(source))}
+      />
+      {quote.pointBalance > 0 && <PointsRow form={form} quote={quote} />}
+      <DiscountLines lines={lines.filter(({ source }) => source === 'memberOnly')} />
+      {quote.unusedCoupons.length > 0 && <UnusedCoupons coupons={quote.unusedCoupons} />}
+    </Card>
+  );
+}
+
+function VerificationPrompt({ station }: { station: OrderStation | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const user = useCachedQuery('user').data;
+  if (user?.memberLevel !== 'basic' || !station?.memberDiscountPerLitre) return null;
+  return (
+    <Banner
+      tone="success"
+      icon="pricetag"
+      title={t('order.discounts.verifyPrompt', { value: station.memberDiscountPerLitre })}
+      action={{
+        label: t('order.discounts.verifyAction'),
+        onPress: () => router.navigate('/verify'),
+      }}
+    />
+  );
+}
+
+interface DiscountSectionProps {
+  form: OrderForm;
+  station: OrderStation | undefined;
+  orderQuote: OrderQuote;
+}
+
+export function DiscountSection({ form, station, orderQuote }: DiscountSectionProps): ReactNode {
+  const { t } = useTranslation();
+  const { quote, error, isAmountInvalid, isUpdating, refetch } = orderQuote;
+  if (!form.fuelType) {
+    return (
+      <Banner
+        tone="tint"
+        icon="water"
+        title={t('order.discounts.chooseFuelTitle')}
+        message={t('order.discounts.chooseFuelMessage')}
+      />
+    );
+  }
+  if (error && isStationError(error)) return null;
+  if (error && !isAmountInvalid)
+    return <RetryBanner title={t('order.discounts.errorTitle')} onRetry={refetch} />;
+  if (!quote) {
+    return (
+      isUpdating && (
+        <Skeleton>
+          <DiscountCardPlaceholder />
+        </Skeleton>
+      )
+    );
+  }
+  return (
+    <>
+      <View aria-busy={isUpdating} style={{ opacity: isUpdating || isAmountInvalid ? 0.5 : 1 }}>
+        <DiscountCard form={form} quote={quote} />
+      </View>
+      <VerificationPrompt station={station} />
+    </>
+  );
+}

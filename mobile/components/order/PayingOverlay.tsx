@@ -1,0 +1,42 @@
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ScreenScrollView } from '@/components/ui/Screen';
+import { useAppSelector } from '@/store/hooks';
+import { PulsingDrop } from './PulsingDrop';
+
+function PayingState(): ReactNode {
+  const { t } = useTranslation();
+  const phase = useAppSelector((state) => (state.orderAttempt.isSending ? 'sending' : 'checking'));
+  const title = t(`order.paying.${phase}Title`);
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+
+  return (
+    <View className="absolute bottom-0 left-0 right-0 top-0 bg-background">
+      <ScreenScrollView>
+        <ConnectionBanner />
+        <EmptyState
+          illustration={<PulsingDrop size={196} />}
+          title={title}
+          message={t(`order.paying.${phase}Message`)}
+        />
+      </ScreenScrollView>
+    </View>
+  );
+}
+
+/** Covers the form while an order's outcome is unknown. The form stays mounted for a refusal. */
+export function PayingOverlay({ children }: { children: ReactNode }): ReactNode {
+  const isPaying = useAppSelector((state) => state.offlineCache.pendingOrder !== undefined);
+  return (
+    <View className="flex-1">
+      <View aria-hidden={isPaying} className="flex-1">
+        {children}
+      </View>
+      {isPaying && <PayingState />}
+    </View>
+  );
+}
