@@ -1,21 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import Svg, { Line } from 'react-native-svg';
+import { DashedDivider } from '@/components/receipt/DashedDivider';
 import { ListRow } from '@/components/ui/ListRow';
-import { useTheme } from '@/hooks/useTheme';
 import { useUserLocation } from '@/hooks/useUserLocation';
 import { stationsApi } from '@/store/endpoints/stations';
-
-/** iOS cannot draw a dashed border on one side of a view. */
-function DashedDivider(): ReactNode {
-  const { colors } = useTheme();
-  return (
-    <Svg aria-hidden width="100%" height={2}>
-      <Line x2="100%" y1={1} y2={1} stroke={colors.border} strokeWidth={2} strokeDasharray="5 4" />
-    </Svg>
-  );
-}
 
 /** The last row of a ticket. It renders nothing until a station is known. */
 export function NearestWashRow({ hasDivider }: { hasDivider?: boolean }): ReactNode {
