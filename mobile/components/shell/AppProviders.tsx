@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -33,7 +33,7 @@ export function AppProviders({
             <KeyboardProvider>
               <LanguageProvider>
                 <ThemeProvider>
-                  <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                  <PortalProvider>{children}</PortalProvider>
                 </ThemeProvider>
               </LanguageProvider>
             </KeyboardProvider>

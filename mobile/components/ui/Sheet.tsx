@@ -1,18 +1,21 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
-  BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PANEL_RADIUS } from '@/constants/theme';
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useTheme } from '@/hooks/useTheme';
 import { Text } from './Text';
+
+const EXIT_ANIMATION = FadeOut.duration(160);
 
 export interface SheetProps {
   isOpen: boolean;
@@ -37,67 +40,63 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   );
 }
 
-export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactNode {
+/** The library's own handle and background have English labels for screen readers. */
+function Handle(): ReactNode {
+  return <View className="my-2.5 h-1 w-10 self-center rounded-full bg-border" />;
+}
+
+function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const modalRef = useRef<BottomSheetModal>(null);
-  // A sheet is above every screen, so it hides while another screen is above its own.
-  const isVisible = useIsFocused() && isOpen;
-  const isPresentedRef = useRef(false);
-  useAndroidBackButton(isVisible, onClose);
-
-  useEffect(() => {
-    if (!isVisible) return;
-    const modal = modalRef.current;
-    Keyboard.dismiss();
-    modal?.present();
-    isPresentedRef.current = true;
-    return () => {
-      if (!isPresentedRef.current) return;
-      isPresentedRef.current = false;
-      modal?.dismiss();
-    };
-  }, [isVisible]);
-
-  function handleDismiss(): void {
-    if (!isPresentedRef.current) return;
-    isPresentedRef.current = false;
-    onClose();
-  }
+  useAndroidBackButton(true, onClose);
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      onDismiss={handleDismiss}
-      // As one accessible element, the sheet would hide its content from VoiceOver.
-      accessible={false}
-      stackBehavior="push"
-      topInset={insets.top + 12}
-      keyboardBlurBehavior="restore"
-      backdropComponent={Backdrop}
-      backgroundStyle={{
-        backgroundColor: colors.surface,
-        borderRadius: 0,
-        borderTopLeftRadius: PANEL_RADIUS,
-        borderTopRightRadius: PANEL_RADIUS,
-      }}
-      handleIndicatorStyle={{ backgroundColor: colors.border, width: 40 }}
+    <Animated.View
+      aria-modal
+      onAccessibilityEscape={onClose}
+      exiting={EXIT_ANIMATION}
+      style={StyleSheet.absoluteFill}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          aria-modal
-          onAccessibilityEscape={onClose}
-          className="gap-3 px-5 pt-2"
-          style={{ paddingBottom: insets.bottom + 16 }}
-        >
-          {title !== undefined && (
-            <Text role="heading" size="title" weight="bold">
-              {title}
-            </Text>
-          )}
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+      <BottomSheet
+        onClose={onClose}
+        // As one accessible element, the sheet would hide its content from VoiceOver.
+        accessible={false}
+        topInset={insets.top + 12}
+        keyboardBlurBehavior="restore"
+        enablePanDownToClose
+        backdropComponent={Backdrop}
+        backgroundComponent={null}
+        handleComponent={Handle}
+        style={{
+          backgroundColor: colors.surface,
+          borderTopLeftRadius: PANEL_RADIUS,
+          borderTopRightRadius: PANEL_RADIUS,
+        }}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View className="gap-3 px-5 pt-2" style={{ paddingBottom: insets.bottom + 16 }}>
+            {title !== undefined && (
+              <Text role="heading" size="title" weight="bold">
+                {title}
+              </Text>
+            )}
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Animated.View>
+  );
+}
+
+/** Mounted only while open, so that no order of opening and closing can leave it on screen. */
+export function Sheet({ isOpen, ...props }: SheetProps): ReactNode {
+  // A sheet is above every screen, so it hides while another screen is above its own.
+  const isFocused = useIsFocused();
+  if (!isOpen || !isFocused) return null;
+  return (
+    <Portal>
+      <OpenSheet {...props} />
+    </Portal>
   );
 }

@@ -16,3 +16,5 @@ jest.mock('expo-crypto', () => {
       crypto.hash(algorithm, text, encoding),
   };
 });
+// The package's `react-native` entry, which Metro uses. The worklets of its CommonJS build fail.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
