@@ -13,8 +13,8 @@ const headerSchema = z.object({
 });
 type Header = z.infer<typeof headerSchema>;
 
-function listChunkKeys(key: string, { slot, chunkCount }: Header): string[] {
-  return Array.from({ length: chunkCount }, (_value, index) => `${key}.${slot}${index}`);
+function buildChunkKey(key: string, slot: Header['slot'], index: number): string {
+  return `${key}.${slot}${index}`;
 }
 
 async function readHeader(storage: SecureStorage, key: string): Promise<Header | undefined> {
@@ -22,13 +22,17 @@ async function readHeader(storage: SecureStorage, key: string): Promise<Header |
   return headerSchema.safeParse({ slot, chunkCount }).data;
 }
 
-async function deleteChunks(
+/** Chunks are written first to last and deleted last to first, so an interruption leaves no gap. */
+async function deleteSlot(
   storage: SecureStorage,
   key: string,
-  header: Header | undefined,
+  slot: Header['slot'],
 ): Promise<void> {
-  if (header)
-    await Promise.all(listChunkKeys(key, header).map((chunkKey) => storage.deleteItem(chunkKey)));
+  let chunkCount = 0;
+  while ((await storage.getItem(buildChunkKey(key, slot, chunkCount))) !== null) chunkCount += 1;
+  for (let index = chunkCount - 1; index >= 0; index -= 1) {
+    await storage.deleteItem(buildChunkKey(key, slot, index));
+  }
 }
 
 export async function readChunkedText(
@@ -38,7 +42,9 @@ export async function readChunkedText(
   const header = await readHeader(storage, key);
   if (!header) return undefined;
   const chunks = await Promise.all(
-    listChunkKeys(key, header).map((chunkKey) => storage.getItem(chunkKey)),
+    Array.from({ length: header.chunkCount }, (_value, index) =>
+      storage.getItem(buildChunkKey(key, header.slot, index)),
+    ),
   );
   return chunks.includes(null) ? undefined : chunks.join('');
 }
@@ -48,20 +54,17 @@ export async function writeChunkedText(
   key: string,
   text: string,
 ): Promise<void> {
-  const previousHeader = await readHeader(storage, key);
+  const previousSlot = (await readHeader(storage, key))?.slot ?? 'b';
+  const slot = previousSlot === 'a' ? 'b' : 'a';
   const chunks = text.match(CHUNK_PATTERN) ?? [];
-  const header: Header = {
-    slot: previousHeader?.slot === 'a' ? 'b' : 'a',
-    chunkCount: chunks.length,
-  };
-  await Promise.all(
-    listChunkKeys(key, header).map((chunkKey, index) => storage.setItem(chunkKey, chunks[index]!)),
-  );
-  await storage.setItem(key, `${header.slot}:${header.chunkCount}`);
-  await deleteChunks(storage, key, previousHeader);
+  for (const [index, chunk] of chunks.entries()) {
+    await storage.setItem(buildChunkKey(key, slot, index), chunk);
+  }
+  await storage.setItem(key, `${slot}:${chunks.length}`);
+  await deleteSlot(storage, key, previousSlot);
 }
 
 export async function deleteChunkedText(storage: SecureStorage, key: string): Promise<void> {
-  await deleteChunks(storage, key, await readHeader(storage, key));
+  await Promise.all([deleteSlot(storage, key, 'a'), deleteSlot(storage, key, 'b')]);
   await storage.deleteItem(key);
 }

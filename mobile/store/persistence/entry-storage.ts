@@ -31,13 +31,17 @@ export class EntryStorage {
     return Object.fromEntries(entries);
   }
 
-  /** Writes the entries that changed. One that the phone refuses is tried again at the next call. */
+  /**
+   * Writes the entries that changed, and deletes those that are absent from `entries`.
+   * A write that the phone refuses is tried again at the next call.
+   */
   writeEntries(entries: Record<string, unknown>): Promise<void> {
     return this.enqueueWrite(async () => {
-      const changedEntries = Object.entries(entries).filter(
-        ([name, value]) => value !== this.storedValues.get(name),
+      const names = new Set([...this.storedValues.keys(), ...Object.keys(entries)]);
+      const changedNames = [...names].filter(
+        (name) => entries[name] !== this.storedValues.get(name),
       );
-      await Promise.allSettled(changedEntries.map(([name, value]) => this.writeEntry(name, value)));
+      await Promise.allSettled(changedNames.map((name) => this.writeEntry(name, entries[name])));
     });
   }
 
