@@ -7,6 +7,7 @@ import { cardsApi } from './endpoints/cards';
 import { ordersApi } from './endpoints/orders';
 import { paymentsApi } from './endpoints/payments';
 import { settingsApi } from './endpoints/settings';
+import { stationsApi } from './endpoints/stations';
 import { offlineCacheChanged } from './offline-cache';
 import type { CachedResponses } from './offline-cache-schema';
 import type { RootState } from './root-reducer';
@@ -18,7 +19,9 @@ export const listeners = createListenerMiddleware<RootState>();
 /** Copies each response that `isResponse` matches into the offline cache, under `name`. */
 function cacheResponses<Name extends keyof CachedResponses>(
   name: Name,
-  isResponse: (action: unknown) => action is UnknownAction & { payload: CachedResponses[Name] },
+  isResponse: (
+    action: unknown,
+  ) => action is UnknownAction & { payload: CachedResponses[Name] | undefined },
 ): void {
   listeners.startListening({
     predicate: isResponse,
@@ -41,6 +44,7 @@ cacheResponses('benefits', benefitsApi.endpoints.getBenefits.matchFulfilled);
 cacheResponses('paymentMethods', paymentsApi.endpoints.getPaymentMethods.matchFulfilled);
 cacheResponses('cards', cardsApi.endpoints.getCards.matchFulfilled);
 cacheResponses('washVouchers', carWashApi.endpoints.getWashVouchers.matchFulfilled);
+cacheResponses('nearestStation', stationsApi.endpoints.getNearestStation.matchFulfilled);
 
 listeners.startListening({
   actionCreator: sessionEnded,

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { OnboardingRedirect } from '@/components/auth/OnboardingRedirect';
+import { BarcodeCacheSync } from '@/components/barcode/BarcodeCacheSync';
 import { PendingPurchaseRecovery } from '@/components/membership/PendingPurchaseRecovery';
 import { OrderWatcher } from '@/components/order/OrderWatcher';
 import { DeviceSync } from './DeviceSync';
@@ -13,6 +14,7 @@ export function SignedInNavigator(): ReactNode {
       <OnboardingRedirect />
       <OrderWatcher />
       <PendingPurchaseRecovery />
+      <BarcodeCacheSync />
       <DeviceSync />
     </>
   );
