@@ -49,6 +49,8 @@ export const sessionSlice = createSlice({
   },
   selectors: {
     selectIsSignedIn: (session) => session.token !== undefined,
+    /** The router ignores a navigation to `/` while the user is signed out. */
+    selectStartPath: (session) => (session.token === undefined ? '/welcome' : '/'),
     /** The provider of the sign-in that is in progress. */
     selectActiveProvider: ({ signInAttempt }) =>
       signInAttempt?.status === 'authorizing' || signInAttempt?.status === 'exchanging'
@@ -59,7 +61,7 @@ export const sessionSlice = createSlice({
 
 export const { signInAttemptChanged, sessionStarted, onboardingOpened, sessionEnded } =
   sessionSlice.actions;
-export const { selectIsSignedIn, selectActiveProvider } = sessionSlice.selectors;
+export const { selectIsSignedIn, selectStartPath, selectActiveProvider } = sessionSlice.selectors;
 
 /** Every slice that holds an account's data resets on these actions. */
 export const isSessionChange = isAnyOf(sessionStarted, sessionEnded);

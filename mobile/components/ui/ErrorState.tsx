@@ -1,18 +1,21 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getApiError } from '@/store/api-error';
-import { navigateHome } from '@/utils/navigation';
+import { useAppSelector } from '@/store/hooks';
+import { selectStartPath } from '@/store/session';
 import { EmptyState } from './EmptyState';
 
 export function NotFoundState(): ReactNode {
   const { t } = useTranslation();
+  const startPath = useAppSelector(selectStartPath);
   return (
     <EmptyState
       icon="compass-outline"
       title={t('common.notFound.title')}
       message={t('common.notFound.message')}
-      action={{ label: t('common.notFound.action'), onPress: navigateHome }}
+      action={{ label: t('common.notFound.action'), onPress: () => router.dismissTo(startPath) }}
     />
   );
 }

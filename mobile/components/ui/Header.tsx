@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { navigateBack } from '@/utils/navigation';
+import { useAppSelector } from '@/store/hooks';
+import { selectStartPath } from '@/store/session';
+import { navigateBackOrTo } from '@/utils/navigation';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -25,9 +27,10 @@ interface HeaderProps {
 export function Header({
   title,
   trailing,
-  onBack = navigateBack,
+  onBack,
 }: HeaderProps & { onBack?: () => void }): ReactNode {
   const { t } = useTranslation();
+  const startPath = useAppSelector(selectStartPath);
   return (
     <HeaderBar>
       <View className="min-h-[52px] flex-row items-center px-2.5 py-1">
@@ -36,7 +39,7 @@ export function Header({
             icon="chevron-back"
             label={t('common.back')}
             color="onBar"
-            onPress={() => onBack()}
+            onPress={() => (onBack ? onBack() : navigateBackOrTo(startPath))}
           />
         </View>
         <Text
