@@ -14,7 +14,15 @@ import { accountsApi } from '@/store/endpoints/accounts';
 const OPTIONAL_CONSENT_NAMES = ['location', 'marketing'] as const;
 type OptionalConsentName = (typeof OPTIONAL_CONSENT_NAMES)[number];
 
-export function OptionalConsents({ savedConsents }: { savedConsents: Consents }): ReactNode {
+interface OptionalConsentsProps {
+  savedConsents: Consents;
+  names?: readonly OptionalConsentName[];
+}
+
+export function OptionalConsents({
+  savedConsents,
+  names = OPTIONAL_CONSENT_NAMES,
+}: OptionalConsentsProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const now = useServerTime();
@@ -34,7 +42,7 @@ export function OptionalConsents({ savedConsents }: { savedConsents: Consents })
     <>
       <SectionHeader title={t('auth.account.optionalConsents')} />
       <CardList>
-        {OPTIONAL_CONSENT_NAMES.map((name) => (
+        {names.map((name) => (
           <SwitchRow
             key={name}
             title={t(`auth.account.${name}Title`)}
