@@ -89,27 +89,38 @@ export function serializePosReceipt(row: OrderRow): PosReceipt {
   };
 }
 
+/** One literal, because V8 is slow to extend a spread object and every poll calls this. */
 export function serializeOrder(row: OrderDetailRow): FuelOrder {
-  const { orderId, ...receipt } = serializePosReceipt(row);
   const status = row.currentStatus;
   const expiresAt = row.expiresAt.toISOString();
   return {
-    ...receipt,
-    id: orderId,
+    id: row.id,
+    orderNumber: formatOrderNumber(row),
     userId: row.userId,
     stationId: row.stationId,
     station: row.station,
+    fuelType: row.fuelType,
+    requestedAmount: row.requestedAmount,
+    requestedLitres: serializeLitres(row.requestedMillilitres),
+    fullTank: row.fullTank,
     status,
+    pumpId: row.pumpId,
     reservationCode: isActiveOrderStatus(status) ? row.reservationCode : null,
     discountLines: row.discountLines,
     estimatedCharge: row.estimatedCharge,
+    litres: serializeLitres(row.volumeMillilitres),
+    unitPrice: row.unitPrice,
+    grossAmount: row.grossAmount,
+    charged: row.charged,
+    shortfallAmount: row.shortfallAmount,
+    pointsEarned: row.pointsEarned,
     paymentMethodId: row.paymentMethodId,
     paymentMethod: row.paymentMethod,
     paymentStatus: row.paymentStatus,
     approvalNumber: row.approvalNumber,
     createdAt: row.createdAt.toISOString(),
     expiresAt,
-    endedAt: status === 'expired' ? expiresAt : receipt.endedAt,
+    endedAt: status === 'expired' ? expiresAt : (row.endedAt?.toISOString() ?? null),
     settledAt: row.settledAt?.toISOString() ?? null,
     refundedAt: row.refundedAt?.toISOString() ?? null,
   };
