@@ -23,7 +23,7 @@ export const CARD_PALETTES = {
     accentColor: 'onBrand',
     onAccentColor: 'onInverse',
   },
-  gold: { ...DARK_FACE_COLORS, gradient: ['#3A342E', '#1A1714'], accentColor: 'brand' },
+  gold: { ...DARK_FACE_COLORS, gradient: ['#3A342E', '#1F1B17'], accentColor: 'brand' },
   platinum: { ...DARK_FACE_COLORS, gradient: ['#2C4560', '#111C2B'], accentColor: 'onInverse' },
   expired: { ...DARK_FACE_COLORS, gradient: ['#4F4B46', '#403C38'], accentColor: 'onInverseMuted' },
   /** For a tier without its own artwork, and for a card whose tier is not known yet. */

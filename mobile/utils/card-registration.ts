@@ -7,6 +7,7 @@ import {
 import { hasValidLuhnChecksum } from '@gadeuk/contracts/luhn';
 import type { TFunction } from 'i18next';
 import { getApiError, getErrorMessageKey } from '@/store/api-error';
+import { extractDigits } from './digits';
 import { groupDigits } from './format';
 
 export const registrationFormSchema = cardCredentialsSchema.extend({
@@ -14,10 +15,6 @@ export const registrationFormSchema = cardCredentialsSchema.extend({
 });
 
 // The fields have no `maxLength`, which would cut a paste before its separators are removed.
-function extractDigits(text: string, maxLength: number): string {
-  return text.normalize('NFKC').replace(/\D/g, '').slice(0, maxLength);
-}
-
 export function formatCardNumberInput(text: string): string {
   return groupDigits(extractDigits(text, CARD_NUMBER_LENGTH), 4);
 }

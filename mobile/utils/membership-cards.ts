@@ -4,7 +4,8 @@ import type { BillingProduct } from '@/services/billing';
 
 const ILLUSTRATED_TIERS = ['silver', 'gold', 'platinum'] as const;
 
-export type CardStatus = 'active' | 'usedUp' | 'expired';
+const CARD_STATUSES = ['active', 'usedUp', 'expired'] as const;
+export type CardStatus = (typeof CARD_STATUSES)[number];
 
 export function getCardStatus(
   { expiry, remainingBenefit }: Pick<MembershipCard, 'expiry' | 'remainingBenefit'>,
@@ -12,6 +13,13 @@ export function getCardStatus(
 ): CardStatus {
   if (expiry < today) return 'expired';
   return remainingBenefit > 0 ? 'active' : 'usedUp';
+}
+
+/** Cards that still give a discount come first. Within a status, the server's order stays. */
+export function sortCardsByStatus(cards: MembershipCard[], today: string): MembershipCard[] {
+  return CARD_STATUSES.flatMap((status) =>
+    cards.filter((card) => getCardStatus(card, today) === status),
+  );
 }
 
 /** `tier` is the operator's free text. */

@@ -4,29 +4,11 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatDate, formatMonthDay } from '@/utils/format';
-
-const MAX_BADGE_DAY_COUNT = 30;
-const MAX_URGENT_DAY_COUNT = 7;
-
-function DaysLeftBadge({ dayCount }: { dayCount: number }): ReactNode {
-  const { t } = useTranslation();
-  if (dayCount > MAX_BADGE_DAY_COUNT) return null;
-  return (
-    <Badge
-      tone={dayCount <= MAX_URGENT_DAY_COUNT ? 'danger' : 'tint'}
-      label={
-        dayCount === 0
-          ? t('carWash.coupons.lastDay')
-          : t('carWash.coupons.daysLeft', { count: dayCount })
-      }
-    />
-  );
-}
+import { DaysLeftBadge } from './DaysLeftBadge';
 
 interface WashCouponRowProps {
   coupon: WashCoupon;

@@ -21,7 +21,7 @@ export function CardBackground({ palette }: { palette: CardPalette }): ReactNode
         <Rect width={350} height={190} fill={`url(#${gradientId})`} />
         <Path
           d={LOGO_DROP_PATH}
-          transform="translate(164 14) scale(3.45)"
+          transform="translate(176 36) scale(3.2)"
           fill={colors[palette.accentColor]}
           opacity={0.12}
         />

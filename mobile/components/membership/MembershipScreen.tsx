@@ -13,11 +13,13 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { useSeoulDate } from '@/hooks/useSeoulDate';
 import { useTheme } from '@/hooks/useTheme';
 import { selectPendingPurchases } from '@/store/card-storage';
 import { selectConnectionStatus } from '@/store/connection';
 import { cardsApi } from '@/store/endpoints/cards';
 import { useAppSelector } from '@/store/hooks';
+import { sortCardsByStatus } from '@/utils/membership-cards';
 import { CardFaceSkeleton } from './CardFace';
 import { CardSavingsBanner } from './CardSavingsBanner';
 import { CardsIllustration } from './CardsIllustration';
@@ -97,7 +99,7 @@ export function MembershipScreen(): ReactNode {
   const refreshControl = useRefreshControl(() =>
     Promise.all([cardsQuery.refetch(), savingsQuery.refetch()]),
   );
-  const cards = cardsQuery.data ?? [];
+  const cards = sortCardsByStatus(cardsQuery.data ?? [], useSeoulDate());
 
   return (
     <Screen>

@@ -33,7 +33,7 @@ export function CardNumberPreview({ control }: FieldProps): ReactNode {
           color={palette.textColor}
           isTabular
           maxFontSizeMultiplier={1}
-          className="pt-9 tracking-[1px]"
+          className="pt-9"
         >
           {groupDigits(digits.padEnd(CARD_NUMBER_LENGTH, '•'), 4)}
         </Text>

@@ -1,6 +1,11 @@
 import { expect, it } from 'vitest';
 import { CARD_PALETTES } from '@/constants/benefit-artwork';
-import { getCardStatus, getTierPalette, selectProductsOnSale } from '../membership-cards';
+import {
+  getCardStatus,
+  getTierPalette,
+  selectProductsOnSale,
+  sortCardsByStatus,
+} from '../membership-cards';
 
 it.each([
   { today: '2027-12-31', remainingBenefit: 1, expectedStatus: 'active' },
@@ -12,6 +17,18 @@ it.each([
     expect(getCardStatus({ expiry: '2027-12-31', remainingBenefit }, today)).toBe(expectedStatus);
   },
 );
+
+it('sorts active cards before used-up and expired ones', () => {
+  const cards = [
+    { id: 'expired', expiry: '2026-12-31', remainingBenefit: 500 },
+    { id: 'usedUp', expiry: '2027-06-30', remainingBenefit: 0 },
+    { id: 'active', expiry: '2027-12-31', remainingBenefit: 500 },
+  ];
+
+  const sortedIds = sortCardsByStatus(cards, '2027-01-08').map(({ id }) => id);
+
+  expect(sortedIds).toEqual(['active', 'usedUp', 'expired']);
+});
 
 it('selects the palette by a word of the tier, in any case', () => {
   expect(getTierPalette('GOLD Plus')).toBe(CARD_PALETTES.gold);
