@@ -19,10 +19,14 @@ export class FakeLocation implements LocationService {
   }
 
   async getLastKnownPosition(): Promise<Coordinates | null> {
-    return this.getCurrentPosition();
+    return this.readPosition();
   }
 
   async getCurrentPosition(): Promise<Coordinates> {
+    return this.readPosition();
+  }
+
+  private readPosition(): Coordinates {
     if (this.permission !== 'granted') throw new Error(`Location permission is ${this.permission}`);
     return this.position;
   }

@@ -7,6 +7,7 @@ export const home = {
     action: 'Verify',
   },
   stations: {
+    pending: 'Stations',
     nearest: 'Nearest stations',
     personalized: 'Recommended for you',
     map: 'Map',

@@ -9,6 +9,7 @@ export const home: KoreanTranslation['home'] = {
     action: '인증하기',
   },
   stations: {
+    pending: '주유소',
     nearest: '가까운 주유소',
     personalized: '추천 주유소',
     map: '지도',

@@ -1,0 +1,114 @@
+import { calculateDistanceMeters, type Coordinates } from '@gadeuk/contracts/coordinates';
+import type { FuelType } from '@gadeuk/contracts/fuel';
+import { isPriceStale, type Station } from '@gadeuk/contracts/stations';
+import Supercluster from 'supercluster';
+import {
+  type Bounds,
+  calculateBounds,
+  isInBounds,
+  type MapCamera,
+  MAX_ZOOM,
+  type Size,
+  TILE_SIZE,
+} from './map-geometry';
+import { findLowestPriceStation, getPayablePrice } from './station-prices';
+
+/** Each marker is a native view, so the count is bounded whatever the number of stations. */
+const MAX_PIN_COUNT = 60;
+/** About the width of a price pin. */
+const CLUSTER_RADIUS_POINTS = 52;
+/** Pins extend past the visible area, so that they are in place when a pan reveals them. */
+const OVERSCAN_POINTS = 220;
+
+export interface StationPin extends Coordinates {
+  type: 'station';
+  station: Station;
+  price: number;
+  /** `muted` is a stale price or a station that does not accept orders. */
+  variant: 'lowest' | 'nearest' | 'regular' | 'muted';
+}
+
+export interface ClusterPin extends Coordinates {
+  type: 'cluster';
+  stationCount: number;
+  /** The zoom at which the cluster splits. */
+  expansionZoom: number;
+}
+
+export type MapPin = StationPin | ClusterPin;
+
+interface PinInput {
+  /** Nearest first. */
+  stations: Station[];
+  fuelType: FuelType;
+  camera: MapCamera;
+  size: Size;
+  now: Date;
+}
+
+function clusterStations(
+  stations: Station[],
+  bounds: Bounds,
+  zoom: number,
+): (Station | ClusterPin)[] {
+  const index = new Supercluster<{ station: Station }, object>({
+    radius: CLUSTER_RADIUS_POINTS,
+    extent: TILE_SIZE,
+    maxZoom: MAX_ZOOM - 1,
+  }).load(
+    stations.map((station) => ({
+      type: 'Feature',
+      geometry: { type: 'Point', coordinates: [station.lng, station.lat] },
+      properties: { station },
+    })),
+  );
+  return index.getClusters(bounds, Math.round(zoom)).map(({ geometry, properties }) => {
+    if ('station' in properties) return properties.station;
+    return {
+      type: 'cluster',
+      lng: geometry.coordinates[0]!,
+      lat: geometry.coordinates[1]!,
+      stationCount: properties.point_count,
+      expansionZoom: index.getClusterExpansionZoom(properties.cluster_id),
+    };
+  });
+}
+
+/** The nearest station and the lowest price in view are never hidden in a cluster. */
+export function buildMapPins({ stations, fuelType, camera, size, now }: PinInput): MapPin[] {
+  const pricedStations = stations.filter((station) => getPayablePrice(station, fuelType));
+  const visibleBounds = calculateBounds(camera, size);
+  const visibleStations = pricedStations.filter((station) => isInBounds(station, visibleBounds));
+  const lowestStation = findLowestPriceStation(visibleStations, fuelType, now);
+  const nearestStation = pricedStations[0];
+
+  function isHighlighted(station: Station): boolean {
+    return station === lowestStation || station === nearestStation;
+  }
+
+  function selectVariant(station: Station): StationPin['variant'] {
+    if (station === lowestStation) return 'lowest';
+    if (station === nearestStation) return 'nearest';
+    return station.acceptsOrders && !isPriceStale(station.updatedAt, now) ? 'regular' : 'muted';
+  }
+
+  function buildStationPin(station: Station): StationPin {
+    const { lat, lng } = station;
+    const price = getPayablePrice(station, fuelType)!;
+    return { type: 'station', lat, lng, station, price, variant: selectVariant(station) };
+  }
+
+  const overscanBounds = calculateBounds(camera, {
+    width: size.width + 2 * OVERSCAN_POINTS,
+    height: size.height + 2 * OVERSCAN_POINTS,
+  });
+  const otherStations = pricedStations.filter((station) => !isHighlighted(station));
+  const otherPins = clusterStations(otherStations, overscanBounds, camera.zoom)
+    .map((item) => ('type' in item ? item : buildStationPin(item)))
+    .sort(
+      (first, second) =>
+        calculateDistanceMeters(camera, first) - calculateDistanceMeters(camera, second),
+    );
+  const highlightedPins = pricedStations.filter(isHighlighted).map(buildStationPin);
+  return [...highlightedPins, ...otherPins].slice(0, MAX_PIN_COUNT);
+}
