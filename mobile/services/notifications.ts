@@ -1,5 +1,5 @@
 /** `blocked` is a denial that only the system's Settings can change. */
-export type NotificationPermission = 'undetermined' | 'granted' | 'denied' | 'blocked';
+export type NotificationPermission = 'granted' | 'requestable' | 'blocked';
 
 /** Android's channels, which the user can silence one by one. */
 export const NOTIFICATION_CHANNELS = ['reservation', 'coupons', 'events', 'account'] as const;

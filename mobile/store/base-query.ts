@@ -49,6 +49,8 @@ export const sendApiRequest: BaseQueryFn<string | FetchArgs, unknown, ApiError> 
     isJsonContentType: (headers) => headers.get('content-type')?.includes('json') ?? false,
     prepareHeaders(headers) {
       if (token) headers.set('authorization', `Bearer ${token}`);
+      // The server does not count such a request as activity, which would postpone dormancy.
+      if (services.isInBackground()) headers.set('x-background-sync', '1');
     },
   })(request, queryApi, {});
 

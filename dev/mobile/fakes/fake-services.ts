@@ -6,8 +6,10 @@ import { FakeBrightness } from './fake-brightness';
 import { FakeLocation } from './fake-location';
 import { FakeMap } from './fake-map';
 import { FakeNetwork } from './fake-network';
+import { FakeNotifications } from './fake-notifications';
 import { FakeSecureStorage } from './fake-secure-storage';
 import { FakeSharing } from './fake-sharing';
+import { FakeWidget } from './fake-widget';
 
 export interface FakeServices extends Services {
   secureStorage: FakeSecureStorage;
@@ -19,6 +21,8 @@ export interface FakeServices extends Services {
   brightness: FakeBrightness;
   sharing: FakeSharing;
   billing: FakeBilling;
+  notifications: FakeNotifications;
+  widget: FakeWidget;
 }
 
 /** A phone made of fakes, for the browser preview and the screen tests. */
@@ -29,6 +33,7 @@ export function createFakeServices(
   return {
     ...server,
     fetch: network.fetch,
+    isInBackground: () => false,
     connectivity: network,
     secureStorage: new FakeSecureStorage(),
     authSession: new FakeAuthSession(),
@@ -37,6 +42,8 @@ export function createFakeServices(
     biometrics: new FakeBiometrics(),
     brightness: new FakeBrightness(),
     sharing: new FakeSharing(),
+    notifications: new FakeNotifications(),
+    widget: new FakeWidget(),
     billing: new FakeBilling(server),
   };
 }

@@ -18,7 +18,7 @@ export function NotificationBell(): ReactNode {
         icon="notifications-outline"
         color="onBar"
         label={hasUnread ? t('notifications.bellLabel', { unreadCount }) : t('notifications.title')}
-        onPress={() => router.push('/notifications')}
+        onPress={() => router.navigate('/notifications')}
       />
       {hasUnread && (
         <View

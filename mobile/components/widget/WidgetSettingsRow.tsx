@@ -10,9 +10,9 @@ export function WidgetSettingsRow(): ReactNode {
   return (
     <ListRow
       icon="grid-outline"
-      title={t('widget.title')}
+      title={t('widget.rowTitle')}
       value={settings && t(`widget.choices.${settings.widgetContent}.title`)}
-      onPress={() => router.push('/settings/widget')}
+      onPress={() => router.navigate('/settings/widget')}
     />
   );
 }

@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { AppState } from 'react-native';
 import { z } from 'zod';
 import type { Services } from '../services';
 import { deviceAuthSession } from './auth-session';
@@ -8,8 +9,10 @@ import { deviceBrightness } from './brightness';
 import { deviceConnectivity } from './connectivity';
 import { deviceLocation } from './location';
 import { deviceMap } from './map';
+import { deviceNotifications } from './notifications';
 import { deviceSecureStorage } from './secure-storage';
 import { deviceSharing } from './sharing';
+import { deviceWidget } from './widget';
 
 const apiBaseUrlSchema = z.url(
   'API_URL must be set to the URL of the server when the app is built',
@@ -19,6 +22,7 @@ export const deviceServices: Services = {
   apiBaseUrl: apiBaseUrlSchema.parse(Constants.expoConfig?.extra?.apiBaseUrl),
   fetch,
   pollIntervalMs: 3_000,
+  isInBackground: () => AppState.currentState === 'background',
   secureStorage: deviceSecureStorage,
   connectivity: deviceConnectivity,
   authSession: deviceAuthSession,
@@ -28,4 +32,6 @@ export const deviceServices: Services = {
   brightness: deviceBrightness,
   sharing: deviceSharing,
   billing: unavailableBilling,
+  notifications: deviceNotifications,
+  widget: deviceWidget,
 };

@@ -1,5 +1,6 @@
 export const widget = {
   title: 'Home-screen widget',
+  rowTitle: 'Widget',
   previewLabel: 'Widget preview: {{description}}',
   choiceTitle: 'What it shows',
   choices: {
@@ -16,6 +17,7 @@ export const widget = {
     openAndroid: 'Tap Widgets.',
     choose: 'Find Gadeuk and add its widget.',
   },
+  won: '{{amount, won}}',
   code: { until: 'Until {{expiresAt, time}}' },
   fueling: { headline: 'Fueling', pump: 'Pump {{pumpId}}' },
   noReservation: {
@@ -28,16 +30,13 @@ export const widget = {
   benefits: {
     cardLabel: 'Benefit left',
     pointsLabel: 'Your points',
-    amount: '{{amount, won}}',
     coupons_one: '{{count, number}} coupon',
     coupons_other: '{{count, number}} coupons',
     points: '{{pointBalance, number}} P',
   },
   nearest: {
     label: 'Nearest · {{meters, distance}}',
-    price: '{{price, won}}',
-    asOfTime: 'As of {{time, time}}',
-    asOfDate: 'As of {{time, monthDay}}',
+    asOf: 'As of {{receivedAt, monthDay}} {{receivedAt, time}}',
   },
   noData: {
     label: 'Nothing to show yet',

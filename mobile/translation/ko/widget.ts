@@ -2,6 +2,7 @@ import type { KoreanTranslation } from '../korean-translation';
 
 export const widget: KoreanTranslation['widget'] = {
   title: '홈 화면 위젯',
+  rowTitle: '위젯',
   previewLabel: '위젯 미리보기: {{description}}',
   choiceTitle: '표시할 내용',
   choices: {
@@ -18,6 +19,7 @@ export const widget: KoreanTranslation['widget'] = {
     openAndroid: '‘위젯’을 누르세요.',
     choose: '가득을 찾아 위젯을 추가하세요.',
   },
+  won: '{{amount, won}}',
   code: { until: '{{expiresAt, time}}까지' },
   fueling: { headline: '주유 중', pump: '{{pumpId}}번 주유기' },
   noReservation: {
@@ -30,15 +32,12 @@ export const widget: KoreanTranslation['widget'] = {
   benefits: {
     cardLabel: '남은 혜택',
     pointsLabel: '내 포인트',
-    amount: '{{amount, won}}',
     coupons_other: '쿠폰 {{count, number}}장',
     points: '{{pointBalance, number}}P',
   },
   nearest: {
     label: '가까운 곳 · {{meters, distance}}',
-    price: '{{price, won}}',
-    asOfTime: '{{time, time}} 기준',
-    asOfDate: '{{time, monthDay}} 기준',
+    asOf: '{{receivedAt, monthDay}} {{receivedAt, time}} 기준',
   },
   noData: { label: '아직 정보가 없어요', headline: '앱을 열면 표시돼요', action: '가득 열기' },
   signedOut: { label: '카드 없이 주유하고', headline: '기름값은 가볍게', action: '로그인' },

@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+import { shallowEqual } from 'react-redux';
+import { selectWidgetSource, updateWidget } from '@/store/device-sync/update-widget';
+import { cardsApi } from '@/store/endpoints/cards';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useLanguage } from './useLanguage';
+
+/** Updates the home-screen widget when an input changes. */
+export function useWidgetSync(): void {
+  const dispatch = useAppDispatch();
+  const language = useLanguage();
+  const source = useAppSelector(selectWidgetSource, shallowEqual);
+  const serverTimeOffsetMs = useAppSelector((state) => state.deviceValues.serverTimeOffsetMs);
+  // Home keeps the other cached responses of `source` current.
+  cardsApi.endpoints.getCards.useQuerySubscription(undefined, {
+    skip: source.settings?.widgetContent !== 'benefits',
+  });
+
+  useEffect(() => {
+    void dispatch(updateWidget());
+  }, [dispatch, language, source, serverTimeOffsetMs]);
+
+  // The end of the session unmounts the caller.
+  useEffect(() => () => void dispatch(updateWidget()), [dispatch]);
+}
