@@ -7,6 +7,7 @@ import { createFakeServices, type FakeServices } from '../fakes/fake-services';
 import { browserSharing } from './browser-sharing';
 import { browserStorage } from './browser-storage';
 import { listenToConsoleSwitches } from './console-switches';
+import { PreviewMapSurface } from './map/PreviewMapSurface';
 import { createPopupAuthSession } from './popup-auth-session';
 
 declare global {
@@ -22,6 +23,7 @@ declare global {
 const apiBaseUrl: string = window.previewApiBaseUrl ?? Constants.expoConfig?.extra?.apiBaseUrl;
 const fakes = createFakeServices({ apiBaseUrl, fetch: fetch.bind(window), pollIntervalMs: 3_000 });
 fakes.biometrics.hasEnrollment = true;
+fakes.map.Surface = PreviewMapSurface;
 window.previewFakes = fakes;
 window.configureFakes?.(fakes);
 listenToConsoleSwitches(fakes);

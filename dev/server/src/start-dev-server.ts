@@ -9,6 +9,7 @@ import { createDevDependencies, type DevDependencies } from './dev-dependencies'
 import { insertDevOperatorKey } from './dev-operator-key';
 import { registerAssetRoutes } from './routes/asset-routes';
 import { registerConsoleRoutes } from './routes/console-routes';
+import { registerMapDataRoute } from './routes/map-routes';
 import { registerAuthReturnRoute } from './routes/sign-in-page-routes';
 import { seedDatabase } from './seed/seed-database';
 
@@ -46,6 +47,7 @@ export async function startDevServer({
   await registerAssetRoutes(server);
   registerConsoleRoutes(server, dependencies, previewUrl);
   registerAuthReturnRoute(server, previewUrl);
+  registerMapDataRoute(server);
   await server.listen({ host, port });
   const worker = await startWorker(dependencies);
 
