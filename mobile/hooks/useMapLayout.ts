@@ -3,8 +3,8 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapPadding, Size } from '@/utils/map-geometry';
 
-/** The search bar and the filter chips. */
-const TOP_CONTROLS_HEIGHT = 124;
+/** The search bar and the filter chips, plus the height of a pin above its anchor. */
+const TOP_CONTROLS_HEIGHT = 150;
 /** The list button, the nearest station's card and the tab bar's overlap. */
 const BOTTOM_CONTROLS_HEIGHT = 200;
 /** The part of the tab bar that is below the screen, without the bottom inset. */

@@ -10,6 +10,7 @@ import {
   buildStationSearch,
   calculateFittedZoom,
   DEFAULT_ZOOM,
+  isPreviousPosition,
   type SearchArea,
   type StationFilters,
 } from '@/utils/search-area';
@@ -67,7 +68,9 @@ export function useMapSearch(location: UserLocation, filters: StationFilters): M
   }
 
   return {
-    area,
+    area: isPreviousPosition(area, locationArea)
+      ? { ...area, name: t('map.areas.lastKnown') }
+      : area,
     // The previous search's stations stay while the next one loads, but not after it fails.
     stationsQuery: { data: error ? currentData : data, error, isFetching, refetch },
     targetCamera: getTargetCamera(),

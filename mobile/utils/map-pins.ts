@@ -17,7 +17,7 @@ import { findLowestPriceStation, getPayablePrice } from './station-prices';
 const MAX_PIN_COUNT = 60;
 /** About the width of a price pin. */
 const CLUSTER_RADIUS_POINTS = 52;
-/** Pins extend past the visible area, so that they are in place when a pan reveals them. */
+/** Pins extend past the screen's sides, ready for a pan, but not beneath the map's controls. */
 const OVERSCAN_POINTS = 220;
 
 export interface StationPin extends Coordinates {
@@ -100,7 +100,7 @@ export function buildMapPins({ stations, fuelType, camera, size, now }: PinInput
 
   const overscanBounds = calculateBounds(camera, {
     width: size.width + 2 * OVERSCAN_POINTS,
-    height: size.height + 2 * OVERSCAN_POINTS,
+    height: size.height,
   });
   const otherStations = pricedStations.filter((station) => !isHighlighted(station));
   const otherPins = clusterStations(otherStations, overscanBounds, camera.zoom)

@@ -1,4 +1,8 @@
-import { type Coordinates, SEOUL_CITY_HALL } from '@gadeuk/contracts/coordinates';
+import {
+  calculateDistanceMeters,
+  type Coordinates,
+  SEOUL_CITY_HALL,
+} from '@gadeuk/contracts/coordinates';
 import type { FuelType } from '@gadeuk/contracts/fuel';
 import type { Place, PlaceKind } from '@gadeuk/contracts/places';
 import { type Brand, MAX_STATION_LIMIT } from '@gadeuk/contracts/stations';
@@ -19,6 +23,7 @@ const MIN_CLOSE_ZOOM = 12.5;
 const CLOSE_STATION_LIMIT = 100;
 const MIN_LISTED_STATION_COUNT = 10;
 const MIN_MOVE_POINTS = 80;
+const MAX_POSITION_ERROR_METERS = 100;
 const MAX_NEAREST_PIN_OFFSET_POINTS = 110;
 /** At Korea's latitudes. */
 const METERS_PER_LONGITUDE_DEGREE = 89_000;
@@ -47,6 +52,13 @@ export function buildPlaceArea({ lat, lng, name, kind }: Place): SearchArea {
 export function buildFallbackArea(lastPlace: Place | undefined, defaultName: string): SearchArea {
   if (lastPlace) return buildPlaceArea(lastPlace);
   return { ...SEOUL_CITY_HALL, zoom: DEFAULT_ZOOM, name: defaultName };
+}
+
+/** Whether `area` is a device position that the user has left since. */
+export function isPreviousPosition(area: SearchArea, position: Coordinates): boolean {
+  return (
+    area.name === undefined && calculateDistanceMeters(area, position) > MAX_POSITION_ERROR_METERS
+  );
 }
 
 function getStationLimit(zoom: number): number {

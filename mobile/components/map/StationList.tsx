@@ -41,7 +41,7 @@ function SortHeader({ stationCount, sortOrder, onSelect }: SortHeaderProps): Rea
     <SectionHeader
       title={t('map.list.stationCount', { count: stationCount })}
       trailing={
-        <View className="min-w-[176px] max-w-[220px] flex-1">
+        <View className="min-w-[176px] max-w-[200px] flex-1 rounded-full border border-border">
           <SegmentedControl options={options} selectedValue={sortOrder} onSelect={onSelect} />
         </View>
       }

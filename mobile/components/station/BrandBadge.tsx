@@ -26,7 +26,7 @@ export function BrandBadge({ brand, size = 44 }: { brand: Brand; size?: number }
       className="items-center justify-center rounded-field border border-border bg-background"
       style={{ width: size, height: size }}
     >
-      <Text size={size > 44 ? 'body' : 'caption'} weight="bold" allowFontScaling={false}>
+      <Text size={size > 44 ? 'body' : 'footnote'} weight="bold" allowFontScaling={false}>
         {BRAND_INITIALS[brand]}
       </Text>
     </View>

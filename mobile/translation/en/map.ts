@@ -44,7 +44,7 @@ export const map = {
     stationCount_other: '{{count}} stations',
     distance: 'Nearest',
     price: 'Cheapest',
-    lowest: 'Lowest price in this list',
+    lowest: 'Lowest up-to-date price',
   },
   filters: {
     title: 'Filters',

@@ -5,7 +5,7 @@ export const station = {
   services: { self: 'Self-service', attended: 'Attended', carWash: 'Car wash' },
   card: {
     self: 'Self',
-    carWash: 'Car wash',
+    carWash: 'Car\u00a0wash',
     pumpPrice: 'Pump price',
     pumpAmount: 'Pump {{price, won}}',
     stalePrice: 'Updated {{age}}',

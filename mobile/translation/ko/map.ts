@@ -41,7 +41,7 @@ export const map: KoreanTranslation['map'] = {
     stationCount_other: '주유소 {{count}}곳',
     distance: '거리순',
     price: '가격순',
-    lowest: '이 목록의 최저가',
+    lowest: '최신 가격 중 최저가',
   },
   filters: {
     title: '필터',
