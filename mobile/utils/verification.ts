@@ -1,11 +1,11 @@
 import { phoneSchema } from '@gadeuk/contracts/verification';
 import { getApiError } from '@/store/api-error';
 
-/** Groups a number as it is typed. Text that is no domestic number yet stays as it is. */
+/** Groups a number as it is typed. Text that does not start like a mobile number stays as it is. */
 export function formatPhone(text: string): string {
   const completePhone = phoneSchema.safeParse(text).data;
   if (completePhone) return completePhone.replace(/^(\d{3})(\d+)(\d{4})$/, '$1-$2-$3');
-  if (!/^0[\d-]*$/.test(text)) return text;
+  if (!/^01[\d-]*$/.test(text)) return text;
   const digits = text.replaceAll('-', '');
   return [digits.slice(0, 3), digits.slice(3, 7), digits.slice(7)].filter(Boolean).join('-');
 }

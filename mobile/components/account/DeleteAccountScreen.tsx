@@ -8,7 +8,7 @@ import { FieldError } from '@/components/ui/Field';
 import { Header } from '@/components/ui/Header';
 import { Note } from '@/components/ui/Note';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { Screen, ScreenFooter, ScreenScrollView } from '@/components/ui/Screen';
+import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { ListSkeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
@@ -27,7 +27,10 @@ export function DeleteAccountScreen(): ReactNode {
   const benefitsQuery = useCachedQuery('benefits');
   const [isAcknowledged, setIsAcknowledged] = useState(false);
   const [deleteUser, { error, isLoading }] = accountsApi.useDeleteUserMutation();
-  const isOrderInProgress = getApiError(error).code === 'order_in_progress';
+  const errorMessageKey =
+    getApiError(error).code === 'order_in_progress'
+      ? 'auth.deletion.orderInProgress'
+      : getErrorMessageKey(error);
 
   async function deleteAccount(): Promise<void> {
     const result = await deleteUser();
@@ -51,31 +54,25 @@ export function DeleteAccountScreen(): ReactNode {
             <>
               <DeletionLosses benefits={benefits} />
               <Note icon="shield-checkmark-outline" text={t('auth.deletion.retentionNote')} />
-              <CheckboxCard
-                label={t('auth.deletion.acknowledgement')}
-                isChecked={isAcknowledged}
-                onChange={setIsAcknowledged}
-              />
+              <View className="mt-auto gap-3 pt-2">
+                <CheckboxCard
+                  label={t('auth.deletion.acknowledgement')}
+                  isChecked={isAcknowledged}
+                  onChange={setIsAcknowledged}
+                />
+                {error && <FieldError message={t(errorMessageKey)} />}
+                <Button
+                  variant="danger"
+                  label={t('auth.deletion.submit')}
+                  disabled={!isOnline || !isAcknowledged}
+                  isLoading={isLoading}
+                  onPress={deleteAccount}
+                />
+              </View>
             </>
           )}
         </QueryContent>
       </ScreenScrollView>
-      <ScreenFooter>
-        {error && (
-          <FieldError
-            message={t(
-              isOrderInProgress ? 'auth.deletion.orderInProgress' : getErrorMessageKey(error),
-            )}
-          />
-        )}
-        <Button
-          variant="danger"
-          label={t('auth.deletion.submit')}
-          disabled={!isOnline || !isAcknowledged}
-          isLoading={isLoading}
-          onPress={deleteAccount}
-        />
-      </ScreenFooter>
     </Screen>
   );
 }

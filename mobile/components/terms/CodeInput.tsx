@@ -1,12 +1,13 @@
 import { VERIFICATION_CODE_LENGTH } from '@gadeuk/contracts/verification';
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 import { FONT_FAMILIES, TEXT_SIZES } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { extractDigits } from '@/utils/digits';
 
 interface CodeInputProps {
-  ref: Ref<OtpInputRef>;
+  ref: RefObject<OtpInputRef | null>;
   isInvalid: boolean;
   disabled: boolean;
   onChange: (code: string) => void;
@@ -25,7 +26,14 @@ export function CodeInput({ ref, isInvalid, disabled, onChange }: CodeInputProps
       onTextChange={onChange}
       focusColor={isInvalid ? colors.danger : colors.text}
       hideStick
-      textInputProps={{ 'aria-label': t('auth.code.label'), keyboardAppearance: colorScheme }}
+      textInputProps={{
+        'aria-label': t('auth.code.label'),
+        keyboardAppearance: colorScheme,
+        // A pasted code may come with spaces or the rest of the message.
+        maxLength: undefined,
+        onChangeText: (text) =>
+          ref.current?.setValue(extractDigits(text, VERIFICATION_CODE_LENGTH)),
+      }}
       textProps={{ maxFontSizeMultiplier: 1.3 }}
       theme={{
         containerStyle: { gap: 8, marginTop: 8 },

@@ -46,7 +46,7 @@ export function CodeStep({ sentCode, onResent, onChangeNumber }: CodeStepProps):
 
   function handleCodeChange(typedCode: string): void {
     setCode(typedCode);
-    if (isLoading) return;
+    if (isLoading || typedCode === code) return;
     if (typedCode.length === VERIFICATION_CODE_LENGTH) void submitCode(typedCode);
     else reset();
   }

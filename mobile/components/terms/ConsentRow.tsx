@@ -38,8 +38,8 @@ export function ConsentRow({ name, isRequired, isChecked, onChange }: ConsentRow
         <Text className="flex-1">
           <Text weight={isRequired ? 'bold' : 'regular'} color={isRequired ? 'text' : 'textMuted'}>
             {requirement}
-          </Text>{' '}
-          {title}
+          </Text>
+          {` · ${title}`}
         </Text>
       </Touchable>
       {name !== 'isAge14OrOver' && (

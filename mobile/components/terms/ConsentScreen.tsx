@@ -1,9 +1,11 @@
 import { hasRequiredConsents } from '@gadeuk/contracts/accounts';
-import type { ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
-import { useReturnOnConsent } from '@/hooks/useReturnOnConsent';
+import { useAppSelector } from '@/store/hooks';
+import { navigateBack } from '@/utils/navigation';
 import { ConsentStep } from './ConsentStep';
 import { StepHeading } from './StepHeading';
 import { UserContent } from './UserContent';
@@ -11,7 +13,16 @@ import { UserContent } from './UserContent';
 /** Asks a user who skipped Terms for the required consents, then returns to the previous screen. */
 export function ConsentScreen(): ReactNode {
   const { t } = useTranslation();
-  useReturnOnConsent(hasRequiredConsents);
+  const hasConsented = useAppSelector(
+    ({ offlineCache: { user } }) => user !== undefined && hasRequiredConsents(user.consents),
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      if (hasConsented) navigateBack();
+    }, [hasConsented]),
+  );
+
   return (
     <Screen>
       <Header title={t('auth.flow.consentTitle')} />

@@ -16,7 +16,7 @@ export const auth = {
   signInFailures: {
     cancelled: {
       title: 'Sign-in cancelled',
-      message: "Don't worry, no data was lost. Sign in when you're ready.",
+      message: "Don't worry, no data was lost.",
     },
     timedOut: {
       title: 'That took too long',
@@ -36,7 +36,7 @@ export const auth = {
     },
     serverUnreachable: {
       title: "We can't reach Gadeuk",
-      message: "You're not signed in yet. Check your connection.",
+      message: 'Check your connection.',
     },
   },
   sessionEnds: {
@@ -52,7 +52,7 @@ export const auth = {
     verificationStep: 'Verify identity',
     offlineMessage: 'Connect to the internet to continue.',
     benefitTitle: 'Verify to get member-only discounts',
-    benefitMessage: 'They apply by themselves at every fill.',
+    benefitMessage: 'Applied automatically at every fill',
   },
   consents: {
     onboardingHeading: 'Agree to the terms\nto get started',
@@ -62,18 +62,14 @@ export const auth = {
     optional: 'Optional',
     names: {
       terms: 'Terms of service',
-      privacy: 'Use of personal data',
+      privacy: 'Privacy policy',
       isAge14OrOver: 'I am 14 or older',
-      location: 'Location service terms',
-      marketing: 'Offers and event news',
+      location: 'Location terms',
+      marketing: 'Offers and news',
     },
     readDocument: 'Read: {{name}}',
     submit: 'Agree and continue',
     missingRequired: 'Agree to the three required items to continue.',
-  },
-  locationConsent: {
-    heading: 'Find stations near you',
-    message: 'We use your location only while the app is open, and never keep it on our servers.',
   },
   phone: {
     heading: 'Enter your name\nand mobile number',
@@ -81,7 +77,7 @@ export const auth = {
     namePlaceholder: 'Full name',
     nameError: 'Enter your name, in up to 50 characters.',
     phoneLabel: 'Mobile number',
-    phoneError: 'Enter a Korean mobile number, like 010-1234-5678.',
+    phoneError: 'Enter a Korean mobile number.',
     privacyNote: 'We use your number only to identify you and for account notices.',
     submit: 'Send code',
     enterSentCode: 'I already have a code',
@@ -136,7 +132,7 @@ export const auth = {
     confirm: 'Yes, sign out',
   },
   account: {
-    title: 'Account',
+    title: 'My account',
     unnamedUser: 'Gadeuk driver',
     memberSince: 'Joined {{createdAt, date}}',
     provider: 'Signs in with',
@@ -170,7 +166,7 @@ export const auth = {
     reservationMessage: "We'll release the {{amount, won}} hold on your card.",
     retentionNote:
       'Your name and number are erased at once. The law requires us to keep payment records for 5 years.',
-    acknowledgement: "I understand that this can't be undone",
+    acknowledgement: 'I understand this is permanent',
     submit: 'Delete my account',
     orderInProgress:
       "A fill or payment is still in progress, so your account wasn't deleted. Try again once it's settled.",

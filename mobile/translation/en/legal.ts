@@ -65,7 +65,7 @@ export const legal = {
           title: 'Dormant and deleted accounts',
           clauses: [
             'After 12 months without use, your account becomes dormant and we notify you. Sign in within 30 days to keep it. Otherwise we delete it.',
-            'You can delete your account in More › Account, unless a fill or payment is in progress. Deletion ends your points, coupons, vouchers and card benefits, and cannot be undone.',
+            'You can delete your account in More › My account, unless a fill or payment is in progress. Deletion ends your points, coupons, vouchers and card benefits, and cannot be undone.',
           ],
         },
         {
@@ -90,7 +90,7 @@ export const legal = {
             "To take payment: your payment method's name, its last 4 digits and a token from the payment processor. The card number goes from your phone straight to the processor.",
             'To give you receipts, discounts and recommendations: your orders with their station and time, membership cards, coupons, points, vouchers, events joined and settings.',
             'To honour your choices: each consent that you give or withdraw, with its date.',
-            'To prevent abuse: your IP address and a log of requests.',
+            'To prevent abuse: your IP address, to limit requests, and a log of requests.',
           ],
         },
         {
@@ -122,7 +122,7 @@ export const legal = {
           title: 'Your choices',
           clauses: [
             "You can decline this consent and still browse stations. You then can't add a payment method, verify your number, or buy or register a card.",
-            'In More › Account you can see your details, withdraw optional consents and delete your account. To get a copy of your data, correct it or complain, contact support.',
+            'In More › My account you can see your details, withdraw optional consents and delete your account. To get a copy of your data, correct it or complain, contact support.',
           ],
         },
       ],
@@ -150,7 +150,7 @@ export const legal = {
           title: 'Saying no',
           clauses: [
             'Without this consent you can still search by place or address, and pay at any station that takes app payments.',
-            "You can withdraw it at any time in More › Account, or turn the permission off in your phone's settings.",
+            "You can withdraw it at any time in More › My account, or turn the permission off in your phone's settings.",
           ],
         },
       ],
@@ -175,7 +175,7 @@ export const legal = {
           title: 'Saying no',
           clauses: [
             'Without this consent you still get every discount and can join every event. Notices about your orders, expiring coupons and account do not depend on it.',
-            'It lasts until you withdraw it in More › Account, or delete your account.',
+            'It lasts until you withdraw it in More › My account, or delete your account.',
           ],
         },
       ],

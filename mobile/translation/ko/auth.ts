@@ -3,7 +3,7 @@ import type { KoreanTranslation } from '../korean-translation';
 export const auth: KoreanTranslation['auth'] = {
   welcome: {
     headline: '할인은 가득,\n결제는 번호 6자리로',
-    tagline: '차 안에서 주유 결제 끝. 멤버십, 쿠폰, 포인트는 가득이 알아서 챙겨 드려요.',
+    tagline: '주유 결제는 차 안에서 끝내세요.\n멤버십, 쿠폰, 포인트는 알아서 챙겨 드려요.',
     providers: {
       kakao: '카카오 로그인',
       naver: '네이버 로그인',
@@ -35,7 +35,7 @@ export const auth: KoreanTranslation['auth'] = {
     },
     serverUnreachable: {
       title: '가득에 연결할 수 없어요',
-      message: '아직 로그인 전이에요. 인터넷 연결을 확인해 주세요.',
+      message: '연결 상태를 확인해 주세요.',
     },
   },
   sessionEnds: {
@@ -70,17 +70,13 @@ export const auth: KoreanTranslation['auth'] = {
     submit: '동의하고 계속하기',
     missingRequired: '필수 항목 3개에 모두 동의해 주세요',
   },
-  locationConsent: {
-    heading: '가까운 주유소를 찾아 드릴게요',
-    message: '위치는 앱을 쓰는 동안에만 확인하고, 서버에는 저장하지 않아요.',
-  },
   phone: {
     heading: '이름과 휴대폰 번호를\n입력해 주세요',
     nameLabel: '이름',
     namePlaceholder: '홍길동',
     nameError: '이름을 50자 이내로 입력해 주세요',
     phoneLabel: '휴대폰 번호',
-    phoneError: '010-1234-5678처럼 휴대폰 번호를 입력해 주세요',
+    phoneError: '국내 휴대폰 번호를 정확히 입력해 주세요',
     privacyNote: '번호는 본인 확인과 계정 안내에만 써요',
     submit: '인증번호 받기',
     enterSentCode: '받은 인증번호 입력하기',
@@ -91,7 +87,7 @@ export const auth: KoreanTranslation['auth'] = {
     waitMinutes: '인증번호를 너무 많이 요청했어요. {{minuteCount}}분 뒤에 다시 시도해 주세요',
   },
   code: {
-    heading: '문자로 받은\n인증번호 6자리를 입력해 주세요',
+    heading: '문자로 받은 인증번호\n6자리를 입력해 주세요',
     label: '인증번호',
     changeNumber: '번호 바꾸기',
     timeLeft: '남은 시간 {{countdown}}',
@@ -142,7 +138,7 @@ export const auth: KoreanTranslation['auth'] = {
     locationTitle: '위치정보 이용',
     locationMessage: '가까운 주유소를 찾고 추천해 드려요',
     marketingTitle: '혜택·이벤트 알림',
-    marketingMessage: '밤 9시부터 아침 8시까지는 울리지 않아요',
+    marketingMessage: '21시~8시에는 울리지 않아요',
     consentGranted: '{{changedAt, date}}에 동의를 완료했어요.',
     consentWithdrawn: '{{changedAt, date}}에 동의를 철회했어요.',
     offlineMessage: '인터넷에 연결되면 계정 정보를 바꿀 수 있어요.',

@@ -1,1 +1,0 @@
-export { LocationConsentScreen as default } from '@/components/terms/LocationConsentScreen';
