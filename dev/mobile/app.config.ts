@@ -1,10 +1,10 @@
 // Lets this file import another TypeScript file, as Expo's configuration guide advises.
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
-import productionConfig from '../../mobile/app.config';
+import { baseConfig } from '../../mobile/app.config';
 
 const config: ExpoConfig = {
-  ...productionConfig,
+  ...baseConfig,
   platforms: ['ios', 'android', 'web'],
   web: { output: 'single' },
 };

@@ -2,6 +2,7 @@ import type { Notification } from '@gadeuk/contracts/notifications';
 import { getSeoulDate, getSeoulTimeOfDay } from '@gadeuk/contracts/seoul-time';
 import type { TFunction } from 'i18next';
 import type { LocalNotification } from '@/services/notifications';
+import { getLastEventDate } from './events';
 
 /** An older item stays in the inbox only, so that a new phone does not present a backlog. */
 const MAX_PRESENTED_AGE_MS = 7 * 24 * 60 * 60 * 1000;
@@ -17,7 +18,7 @@ export function buildInboxNotification(
         id,
         channel: 'events',
         title: t('notifications.event.title', params),
-        body: t('notifications.event.body', params),
+        body: t('notifications.event.body', { lastDate: getLastEventDate(params) }),
         target: { path: `/events/${params.eventId}`, inboxId: id },
       };
     case 'couponExpiry':

@@ -15,7 +15,7 @@ export const notifications = {
   },
   event: {
     title: '(광고) {{title}}',
-    body: 'A new Gadeuk event, on until {{endAt, monthDay}}.',
+    body: 'A new Gadeuk event, on until {{lastDate, monthDay}}.',
     footer: 'Ad from Gadeuk, {{supportPhone}}. Opt out for free: More > Notifications',
   },
   couponExpiry: {

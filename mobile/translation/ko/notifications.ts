@@ -17,7 +17,7 @@ export const notifications: KoreanTranslation['notifications'] = {
   },
   event: {
     title: '(광고) {{title}}',
-    body: '가득의 새 이벤트가 {{endAt, monthDay}}까지 열려요.',
+    body: '가득의 새 이벤트가 {{lastDate, monthDay}}까지 열려요.',
     footer: '가득 {{supportPhone}} · 무료 수신거부: 더보기 > 알림',
   },
   couponExpiry: {
