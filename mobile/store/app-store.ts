@@ -6,6 +6,7 @@ import {
 } from '@reduxjs/toolkit';
 import type { Services } from '@/services/services';
 import { api } from './api';
+import { locationApi } from './endpoints/location';
 import { listeners } from './listeners';
 import { EntryStorage } from './persistence/entry-storage';
 import { loadPersistedState, saveState } from './persistence/persisted-state';
@@ -28,7 +29,7 @@ async function createAppStore(services: Services): Promise<AppStore> {
         serializableCheck: false,
       })
         .prepend(listeners.middleware)
-        .concat(api.middleware),
+        .concat(api.middleware, locationApi.middleware),
   });
   store.subscribe(() => void store.dispatch(saveState()));
   return store;

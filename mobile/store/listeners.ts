@@ -4,6 +4,7 @@ import { accountsApi } from './endpoints/accounts';
 import { benefitsApi } from './endpoints/benefits';
 import { carWashApi } from './endpoints/car-wash';
 import { cardsApi } from './endpoints/cards';
+import { locationApi } from './endpoints/location';
 import { ordersApi } from './endpoints/orders';
 import { paymentsApi } from './endpoints/payments';
 import { settingsApi } from './endpoints/settings';
@@ -50,5 +51,6 @@ listeners.startListening({
   actionCreator: sessionEnded,
   effect(_action, { dispatch }) {
     dispatch(api.util.resetApiState());
+    dispatch(locationApi.util.resetApiState());
   },
 });

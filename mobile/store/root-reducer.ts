@@ -3,6 +3,7 @@ import { api } from './api';
 import { cartSlice } from './cart';
 import { connectionSlice } from './connection';
 import { deviceValuesSlice } from './device-values';
+import { locationApi } from './endpoints/location';
 import { offlineCacheSlice } from './offline-cache';
 import { orderAttemptSlice } from './order-attempt';
 import { sessionSlice } from './session';
@@ -10,6 +11,7 @@ import type { ThunkDependencies } from './thunk-dependencies';
 
 export const rootReducer = combineSlices(
   api,
+  locationApi,
   sessionSlice,
   connectionSlice,
   deviceValuesSlice,

@@ -1,11 +1,12 @@
 // The phone's location is read through queries, so that all screens share one request and a return
 // to the foreground, such as from Settings, reads it again.
 import type { Coordinates } from '@gadeuk/contracts/coordinates';
-import type { BaseQueryApi } from '@reduxjs/toolkit/query/react';
+import { type BaseQueryApi, createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 import type { LocationPermission, LocationService } from '@/services/location';
-import { api } from '../api';
 import { offlineCacheChanged } from '../offline-cache';
 import type { ThunkDependencies } from '../thunk-dependencies';
+
+const POSITION_FRESHNESS_SECONDS = 30;
 
 function getLocationService({ extra }: BaseQueryApi): LocationService {
   return (extra as ThunkDependencies).services.location;
@@ -22,7 +23,12 @@ function findCurrentPosition(location: LocationService): Promise<Coordinates | n
   });
 }
 
-export const locationApi = api.injectEndpoints({
+/** Separate from the server's API, where a pending query delays every tag invalidation. */
+export const locationApi = createApi({
+  reducerPath: 'location',
+  baseQuery: fakeBaseQuery(),
+  refetchOnFocus: true,
+  refetchOnMountOrArgChange: POSITION_FRESHNESS_SECONDS,
   endpoints: (build) => ({
     getLocationPermission: build.query<LocationPermission, void>({
       queryFn: async (_argument, queryApi) => ({

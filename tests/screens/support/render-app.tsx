@@ -5,6 +5,7 @@ import { requireContext } from 'expo-router/build/testing-library/context-stubs'
 import { AppProviders } from '@/components/shell/AppProviders';
 import { api } from '@/store/api';
 import { type AppStore, getAppStore } from '@/store/app-store';
+import { locationApi } from '@/store/endpoints/location';
 import { EntryStorage } from '@/store/persistence/entry-storage';
 import { saveState } from '@/store/persistence/persisted-state';
 import { createFakeServices } from '@gadeuk/dev-mobile/fakes/fake-services';
@@ -59,6 +60,7 @@ export async function closeApp() {
   if (!runningStore) return;
   await cleanupAsync();
   runningStore.dispatch(api.util.resetApiState());
+  runningStore.dispatch(locationApi.util.resetApiState());
   await runningStore.dispatch(saveState());
   runningStore.replaceReducer((state) => state);
   runningStore = undefined;
