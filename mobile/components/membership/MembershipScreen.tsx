@@ -63,6 +63,18 @@ function CardListSkeleton(): ReactNode {
   );
 }
 
+function NoCardsState(): ReactNode {
+  const { t } = useTranslation();
+  const isAwaitingCard = useAppSelector(selectPendingPurchases).length > 0;
+  return (
+    <EmptyState
+      illustration={<CardsIllustration badgeIcon={isAwaitingCard ? 'hourglass' : 'add'} />}
+      title={t('membership.empty.title')}
+      message={t(isAwaitingCard ? 'membership.empty.awaitingMessage' : 'membership.empty.message')}
+    />
+  );
+}
+
 function MembershipFooter(): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -114,13 +126,7 @@ export function MembershipScreen(): ReactNode {
         ListHeaderComponent={hasBanners ? <MembershipBanners hasCards={cards.length > 0} /> : null}
         ListEmptyComponent={
           <QueryContent query={cardsQuery} skeleton={<CardListSkeleton />}>
-            {() => (
-              <EmptyState
-                illustration={<CardsIllustration badgeIcon="add" />}
-                title={t('membership.empty.title')}
-                message={t('membership.empty.message')}
-              />
-            )}
+            {() => <NoCardsState />}
           </QueryContent>
         }
         ListFooterComponent={<CardSavingsBanner savings={savingsQuery.data} />}

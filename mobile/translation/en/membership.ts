@@ -14,6 +14,7 @@ export const membership = {
   },
   empty: {
     title: 'No cards yet',
+    awaitingMessage: 'A card appears here once the store confirms its purchase.',
     message:
       'A membership card takes money off every litre, automatically. Buy one, or register a card you already have.',
   },

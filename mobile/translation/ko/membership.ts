@@ -16,6 +16,7 @@ export const membership: KoreanTranslation['membership'] = {
   },
   empty: {
     title: '아직 카드가 없어요',
+    awaitingMessage: '구매 내역이 확인되면 여기에 카드를 넣어 드릴게요.',
     message:
       '멤버십 카드가 있으면 주유할 때마다 자동으로 할인돼요. 새로 구매하거나 가진 카드를 등록해 보세요.',
   },
