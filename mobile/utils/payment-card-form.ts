@@ -1,15 +1,11 @@
 import { hasValidLuhnChecksum } from '@gadeuk/contracts/luhn';
 import { type CardDetails, cardDetailsSchema } from '@gadeuk/contracts/payments';
 import { z } from 'zod';
+import { extractDigits } from './digits';
 import { groupDigits } from './format';
 
 const MAX_CARD_NUMBER_LENGTH = 19;
 const USUAL_CARD_NUMBER_LENGTH = 16;
-
-/** The first `maxLength` digits of typed or pasted text, which may be grouped or full-width. */
-export function extractDigits(text: string, maxLength: number): string {
-  return text.normalize('NFKC').replace(/\D/g, '').slice(0, maxLength);
-}
 
 const cardNumberSchema = z
   .string()

@@ -4,14 +4,12 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DaysLeftBadge } from '@/components/car-wash/DaysLeftBadge';
 import { DashedDivider } from '@/components/receipt/DashedDivider';
-import { Badge } from '@/components/ui/Badge';
 import { IconCircle } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatWon } from '@/utils/format';
-
-const EXPIRY_WARNING_DAY_COUNT = 7;
 
 /** Half of a circle in the page's colour, over the ticket's border. */
 function Notch({ side }: { side: 'left' | 'right' }): ReactNode {
@@ -26,7 +24,6 @@ export function CouponTicket({ coupon, today }: { coupon: Coupon; today: string 
   const { t } = useTranslation();
   const language = useLanguage();
   const { title, type, value, minSpend, validTo, remaining } = coupon;
-  const dayCount = countDaysBetween(today, validTo);
   const conditions = [
     minSpend > 0 ? t('more.coupons.minSpend', { minSpend }) : t('more.coupons.noMinSpend'),
     remaining === null && t('more.coupons.unlimitedUses'),
@@ -63,14 +60,7 @@ export function CouponTicket({ coupon, today }: { coupon: Coupon; today: string 
         <Text size="caption" color="textMuted">
           {t('more.coupons.validTo', { validTo })}
         </Text>
-        <Badge
-          tone={dayCount <= EXPIRY_WARNING_DAY_COUNT ? 'danger' : 'tint'}
-          label={
-            dayCount === 0
-              ? t('more.coupons.lastDay')
-              : t('more.coupons.daysLeft', { count: dayCount })
-          }
-        />
+        <DaysLeftBadge dayCount={countDaysBetween(today, validTo)} />
       </View>
     </View>
   );

@@ -6,7 +6,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 const SPARKLE_PATH = 'M0-10Q1.5-1.5 10 0 1.5 1.5 0 10-1.5 1.5-10 0-1.5-1.5 0-10Z';
 
-function IllustrationFrame({ children }: { children: ReactNode }): ReactNode {
+export function IllustrationFrame({ children }: { children: ReactNode }): ReactNode {
   const { colors } = useTheme();
   return (
     <Svg aria-hidden width={160} height={160} viewBox="0 0 160 160">

@@ -106,7 +106,7 @@ export function MoreScreen(): ReactNode {
           <SupportRow />
           <ListRow
             icon="document-text-outline"
-            title={t('more.legal')}
+            title={t('legal.title')}
             onPress={() => router.navigate('/legal')}
           />
         </CardList>

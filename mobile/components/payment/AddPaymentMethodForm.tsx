@@ -71,14 +71,11 @@ export function AddPaymentMethodForm(): ReactNode {
             <Note icon="lock-closed-outline" text={t('payment.privacyNote')} />
           </>
         ) : (
-          <>
-            <EmptyState
-              illustration={<WalletIllustration />}
-              title={t('payment.wallet.title')}
-              message={t('payment.wallet.message')}
-            />
-            <Note icon="shield-checkmark-outline" text={t('payment.wallet.note')} />
-          </>
+          <EmptyState
+            illustration={<WalletIllustration />}
+            title={t('payment.wallet.title')}
+            message={t('payment.wallet.message')}
+          />
         )}
       </FormScrollView>
       {kind === 'card' ? (

@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { useSeoulDate } from '@/hooks/useSeoulDate';
+import { extractDigits } from '@/utils/digits';
 import {
-  extractDigits,
   formatCardExpiry,
   formatCardNumber,
   isCardExpired,

@@ -2,6 +2,7 @@ import type { PaymentMethodKind } from '@gadeuk/contracts/payments';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ScreenFooter } from '@/components/ui/Screen';
@@ -23,10 +24,12 @@ export function PaymentSetupFooter({
 }: PaymentSetupFooterProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  // The footer rides on the keyboard, where the banner would cover the focused field.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { from } = useLocalSearchParams<{ from?: string }>();
   return (
     <ScreenFooter>
-      {state.status === 'failed' && (
+      {state.status === 'failed' && !isKeyboardVisible && (
         <Banner
           tone={state.messageKey === 'payment.failures.cancelled' ? 'tint' : 'danger'}
           icon="alert-circle-outline"

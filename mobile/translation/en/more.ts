@@ -12,7 +12,6 @@ export const more = {
   theme: { title: 'Theme', light: 'Light', dark: 'Dark' },
   systemPreference: 'Same as phone',
   settingNotSaved: "Your change wasn't saved",
-  legal: 'Terms and licences',
   version: 'Gadeuk version {{version}}',
   comingSoon: 'Coming soon',
   plannedServices: {
@@ -23,17 +22,14 @@ export const more = {
   deleteAccount: 'Delete account',
   coupons: {
     title: 'Coupons',
-    autoTitle: 'Nothing to select',
-    autoMessage: 'Each fill-up uses the coupon that saves you most.',
-    units: { perLitre: 'off a litre', percent: 'off', fixed: 'off' },
+    autoTitle: 'Applied for you',
+    autoMessage: 'Each fill-up uses your best coupon.',
+    units: { perLitre: 'off per litre', percent: 'off', fixed: 'off' },
     minSpend: 'On {{minSpend, won}} or more',
     noMinSpend: 'No minimum spend',
     validTo: 'Until {{validTo, date}}',
     remainingUses: '{{useCount, number}} uses left',
     unlimitedUses: 'Unlimited uses',
-    lastDay: 'Ends today',
-    daysLeft_one: '{{count}} day left',
-    daysLeft_other: '{{count}} days left',
     washCoupons: 'Wash coupons',
     reservedNote: "A coupon on a reservation comes back here if you don't fill up.",
     empty: {

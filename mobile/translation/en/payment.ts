@@ -33,7 +33,7 @@ export const payment = {
     refused: "We couldn't confirm it's you, so this stays on.",
   },
   add: {
-    title: 'Add payment method',
+    title: 'Add card or wallet',
     kinds: { card: 'Card', wallet: 'Wallet' },
     consent: {
       title: 'First, agree to the terms',
@@ -66,8 +66,7 @@ export const payment = {
   wallet: {
     title: 'Pay with your wallet',
     message:
-      "Choose your wallet and approve Gadeuk on its own page. You'll come straight back here.",
-    note: 'Linking is free. Nothing is charged until you fill up.',
+      'Choose your wallet and approve Gadeuk on its own page. Nothing is charged until you fill up.',
     submit: 'Link wallet',
     submitForOrder: 'Link wallet and continue',
     failed: "Your wallet wasn't linked",

@@ -14,7 +14,6 @@ export const more: KoreanTranslation['more'] = {
   theme: { title: '화면 테마', light: '라이트', dark: '다크' },
   systemPreference: '휴대폰 설정대로',
   settingNotSaved: '변경한 설정을 저장하지 못했어요',
-  legal: '약관 및 라이선스',
   version: '가득 버전 {{version}}',
   comingSoon: '준비 중',
   plannedServices: { roadside: '긴급 출동', maintenance: '차량 정비', rental: '렌터카' },
@@ -29,8 +28,6 @@ export const more: KoreanTranslation['more'] = {
     validTo: '{{validTo, date}}까지',
     remainingUses: '{{useCount, number}}회 남음',
     unlimitedUses: '횟수 제한 없음',
-    lastDay: '오늘까지',
-    daysLeft_other: '{{count}}일 남음',
     washCoupons: '세차 쿠폰',
     reservedNote: '예약에 적용된 쿠폰은 주유하지 않으면 다시 돌아와요.',
     empty: {

@@ -39,7 +39,7 @@ export const payment: KoreanTranslation['payment'] = {
     kinds: { card: '신용·체크카드', wallet: '간편결제' },
     consent: {
       title: '약관 동의가 먼저 필요해요',
-      message: '필수 약관에 동의하면 바로 결제수단을 등록할 수 있어요.',
+      message: '필수 약관에 동의하면 바로 등록할 수 있어요.',
       action: '약관 확인하기',
     },
     discard: {
@@ -67,8 +67,7 @@ export const payment: KoreanTranslation['payment'] = {
   },
   wallet: {
     title: '쓰던 간편결제 그대로',
-    message: '간편결제 페이지에서 가득 연결을 승인하면 바로 이 화면으로 돌아와요.',
-    note: '연결은 무료예요. 주유하기 전에는 결제되지 않아요.',
+    message: '간편결제 페이지에서 가득 연결을 승인해 주세요. 주유하기 전에는 결제되지 않아요.',
     submit: '간편결제 연결하기',
     submitForOrder: '연결하고 주유하기',
     failed: '간편결제가 연결되지 않았어요',
