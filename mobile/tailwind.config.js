@@ -4,7 +4,7 @@ const colorTokens = require('./constants/color-tokens.json');
 const colors = Object.fromEntries(Object.keys(colorTokens).map((name) => [name, `var(--${name})`]));
 
 module.exports = {
-  content: [`${__dirname}/{app,components}/**/*.tsx`],
+  content: [`${__dirname}/app/**/*.tsx`, `${__dirname}/components/**/*.tsx`],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
