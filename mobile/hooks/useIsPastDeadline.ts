@@ -12,10 +12,10 @@ function subscribeToClock(onTick: () => void): () => void {
 }
 
 /** By the server's clock. Unlike `useCountdown`, it renders its caller only when the result changes. */
-export function useIsPastDeadline(deadline: string): boolean {
+export function useIsPastDeadline(deadlineMs: number): boolean {
   const serverTimeOffsetMs = useAppSelector((state) => state.deviceValues.serverTimeOffsetMs);
   return useSyncExternalStore(
     subscribeToClock,
-    () => Date.now() + serverTimeOffsetMs >= Date.parse(deadline),
+    () => Date.now() + serverTimeOffsetMs >= deadlineMs,
   );
 }

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ApiError } from './api-error';
+import { cartOpened } from './cart';
 import type { OfflineCache } from './offline-cache-schema';
 import { isSessionChange } from './session';
 
@@ -30,7 +31,10 @@ export const orderAttemptSlice = createSlice({
     }),
     outcomeShown: ({ retryableOrder, isSending }) => ({ retryableOrder, isSending }),
   },
-  extraReducers: (builder) => builder.addMatcher(isSessionChange, () => initialState),
+  extraReducers: (builder) =>
+    builder
+      .addCase(cartOpened, (state) => ({ ...state, retryableOrder: undefined }))
+      .addMatcher(isSessionChange, () => initialState),
 });
 
 export const { attemptStarted, responseLost, attemptEnded, outcomeShown } =

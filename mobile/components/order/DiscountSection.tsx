@@ -1,11 +1,12 @@
 import { type Quote, sumDiscountLines } from '@gadeuk/contracts/orders';
+import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
-import { Card } from '@/components/ui/Card';
+import { CARD_CLASS_NAME } from '@/components/ui/Card';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
@@ -25,9 +26,9 @@ function DiscountCard({ form, quote }: { form: OrderForm; quote: Quote }): React
   const amount = sumDiscountLines(lines);
   const totalKey = form.amountMode === 'fullTank' ? 'maxTotal' : 'total';
   return (
-    <Card className="gap-1.5">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <Text role="heading" weight="semibold">
+    <View className={clsx(CARD_CLASS_NAME, 'gap-1 px-4 py-3')}>
+      <View className="flex-row items-center gap-2">
+        <Text role="heading" weight="semibold" className="flex-1">
           {t(amount > 0 ? 'order.discounts.title' : 'order.discounts.noneTitle')}
         </Text>
         {amount > 0 && (
@@ -40,7 +41,7 @@ function DiscountCard({ form, quote }: { form: OrderForm; quote: Quote }): React
       {quote.pointBalance > 0 && <PointsRow form={form} quote={quote} />}
       <DiscountLines lines={lines.filter(({ source }) => source === 'memberOnly')} />
       {quote.unusedCoupons.length > 0 && <UnusedCoupons coupons={quote.unusedCoupons} />}
-    </Card>
+    </View>
   );
 }
 

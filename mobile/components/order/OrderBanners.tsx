@@ -84,7 +84,7 @@ export function OrderBanners({ form, quoteError, onChangeStation }: OrderBanners
     <>
       <ConnectionBanner offlineMessage={t('order.offlineMessage')} />
       <ActiveOrderBanner />
-      <CurrentStationBanner form={form} />
+      <CurrentStationBanner form={form} onChangeStation={onChangeStation} />
       {quoteError && isStationError(quoteError) && (
         <Banner
           tone="danger"

@@ -1,6 +1,7 @@
 import { router, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { MessageSheet } from '@/components/ui/MessageSheet';
 import { useChangeEffect } from '@/hooks/useChangeEffect';
 import { useOrderPolling } from '@/hooks/useOrderPolling';
@@ -26,6 +27,7 @@ function useActiveOrderUpdates(pathname: string): void {
 
 /** Resolves an attempt whose response was lost, and opens the reservation of any that succeeds. */
 function useOrderAttemptUpdates(pathname: string): void {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { isSending, orderId, refusal } = useAppSelector((state) => state.orderAttempt);
   const pendingOrder = useAppSelector((state) => state.offlineCache.pendingOrder);
@@ -34,6 +36,7 @@ function useOrderAttemptUpdates(pathname: string): void {
   useChangeEffect(orderId, () => {
     if (!orderId) return;
     playHaptic('success');
+    AccessibilityInfo.announceForAccessibility(t('reservation.announcements.reserved'));
     // Replacing the form means that back never returns to a paid one.
     if (pathname === '/order') router.replace(`/reservation/${orderId}`);
     else router.navigate(`/reservation/${orderId}`);

@@ -58,7 +58,7 @@ function StatusSummary({ order }: { order: FuelOrder }): ReactNode {
 
 /** The active order on Home. */
 export function ActiveOrderCard({ order }: { order: FuelOrder }): ReactNode {
-  const isPastDeadline = useIsPastDeadline(order.expiresAt);
+  const isPastDeadline = useIsPastDeadline(Date.parse(order.expiresAt));
   const code = order.status === 'reserved' && !isPastDeadline ? order.reservationCode : null;
   useStatusAnnouncement(order.status);
 

@@ -40,7 +40,7 @@ function UnconfirmedReservation({ order }: { order: FuelOrder }): ReactNode {
 
 export function ActiveReservation({ order }: { order: FuelOrder }): ReactNode {
   const { t } = useTranslation();
-  const isPastDeadline = useIsPastDeadline(order.expiresAt);
+  const isPastDeadline = useIsPastDeadline(Date.parse(order.expiresAt));
   const [cancelError, setCancelError] = useState<ApiError>();
 
   if (order.status === 'fueling') {

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useCountdown } from '@/hooks/useCountdown';
 import { formatCountdown } from '@/utils/format';
 
-const EXPIRY_WARNING_SECONDS = 5 * 60;
+export const EXPIRY_WARNING_SECONDS = 5 * 60;
 
 export function CountdownBadge({ expiresAt }: { expiresAt: string }): ReactNode {
   const { t } = useTranslation();

@@ -4,13 +4,16 @@ import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CodeReminderPrompt } from '@/components/notifications/CodeReminderPrompt';
 import { StationSummaryRow } from '@/components/order/OrderStationRow';
 import { DirectionsSheet } from '@/components/station/DirectionsSheet';
 import { Card, CARD_CLASS_NAME } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Note } from '@/components/ui/Note';
 import { Text } from '@/components/ui/Text';
+import { useIsPastDeadline } from '@/hooks/useIsPastDeadline';
 import { formatPaymentMethod } from '@/utils/payment-methods';
+import { EXPIRY_WARNING_SECONDS } from './Countdown';
 import { ReservationCodeCard } from './ReservationCodeCard';
 import { ReservationSteps } from './ReservationSteps';
 
@@ -63,6 +66,9 @@ function InstructionsCard({ isSelf }: { isSelf: boolean }): ReactNode {
 
 export function ReservedContent({ order, code }: { order: FuelOrder; code: string }): ReactNode {
   const { t } = useTranslation();
+  const isExpiring = useIsPastDeadline(
+    Date.parse(order.expiresAt) - EXPIRY_WARNING_SECONDS * 1_000,
+  );
   return (
     <>
       <ReservationSteps status="reserved" />
@@ -76,6 +82,7 @@ export function ReservedContent({ order, code }: { order: FuelOrder; code: strin
           name: formatPaymentMethod(order.paymentMethod),
         })}
       />
+      {!isExpiring && <CodeReminderPrompt />}
     </>
   );
 }

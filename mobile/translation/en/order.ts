@@ -76,7 +76,7 @@ export const order = {
   },
   points: {
     question: 'Use your {{pointBalance, number}} points?',
-    questionMessage: "We'll remember your answer. Change it here any time.",
+    questionMessage: "We'll remember your answer.",
     accept: 'Use points',
     decline: 'Save them',
     change: 'Change points',

@@ -77,7 +77,7 @@ export const order: KoreanTranslation['order'] = {
   },
   points: {
     question: '{{pointBalance, number}}P를 사용할까요?',
-    questionMessage: '다음 주유에도 똑같이 적용해요. 언제든 바꿀 수 있어요.',
+    questionMessage: '다음 주유에도 똑같이 적용해요.',
     accept: '사용하기',
     decline: '모아 두기',
     change: '포인트 사용 변경',
@@ -104,7 +104,7 @@ export const order: KoreanTranslation['order'] = {
   footer: {
     estimate: '예상 결제 금액',
     maximum: '최대 결제 금액',
-    hold: '{{amount, won}} 가승인 후 넣은 만큼 결제',
+    hold: '{{amount, won}} 가승인, 넣은 만큼 결제',
     noQuote: '넣은 만큼만 결제돼요',
     submit: '예약하고 결제하기',
     biometricPrompt: '주유 결제를 위해 인증해 주세요',
