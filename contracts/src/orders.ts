@@ -149,7 +149,7 @@ export const orderSummarySchema = z.object({
   /** The newest order that is reserved or fueling. */
   activeOrder: fuelOrderSchema.nullable(),
   lastCompletedOrder: fuelOrderSchema.nullable(),
-  /** The last six months in Seoul, oldest first, without refunded orders. `month` is `YYYY-MM`. */
+  /** The last six months (`YYYY-MM`) in Seoul, oldest first, without refunds or write-offs. */
   monthlyTotals: z.array(
     z.object({
       month: z.string(),

@@ -143,6 +143,15 @@ describe('a refused capture', () => {
     expect((await user.api.post('/orders', buildOrderRequest(station))).status).toBe(201);
   });
 
+  it('is left out of the monthly totals after a write-off', async () => {
+    const { user, order } = await createRefusedCapture();
+
+    await server.operator.post(`/operator/orders/${order.id}/write-off`, { reason: '회수 불가' });
+
+    const { body: summary } = await user.api.get('/orders/summary');
+    expect(summary.monthlyTotals.at(-1)).toMatchObject({ month: '2027-01', chargedAmount: 0 });
+  });
+
   it('has its authorization voided after a write-off', async () => {
     const { order, getPaymentStatus } = await createRefusedCapture();
 

@@ -40,9 +40,11 @@ async function getMonthlyTotals(
   const firstMonth = shiftMonth(getSeoulMonth(clock.getTime()), 1 - SUMMARY_MONTH_COUNT);
   const orders = await database
     .selectFrom('orders')
+    .innerJoin('payments', 'payments.id', 'orders.paymentId')
     .select(['endedAt', 'charged', 'discountLines'])
-    .where('userId', '=', userId)
-    .where('status', '=', 'completed')
+    .where('orders.userId', '=', userId)
+    .where('orders.status', '=', 'completed')
+    .where('payments.status', '!=', 'writtenOff')
     .where('refundedAt', 'is', null)
     .where('endedAt', '>=', getStartOfSeoulMonth(firstMonth))
     .$narrowType<{ endedAt: Date; charged: number }>()
