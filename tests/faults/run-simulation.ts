@@ -15,6 +15,8 @@ const CONCURRENT_VISIT_COUNT = 8;
 const ACTIVE_USER_COUNT = 12;
 const ORDERS_PER_USER = 20;
 const JOB_INTERVAL_MS = 100;
+/** A job run ends only when the queue is empty, so visits wait for it after this many orders. */
+const MAX_ORDERS_PER_JOB_RUN = 200;
 
 interface SimulationOptions {
   serverUrls: string[];
@@ -82,10 +84,12 @@ export async function runSimulation(
     Math.ceil(orderCount / ORDERS_PER_USER) + ACTIVE_USER_COUNT,
   );
   let createdCount = 0;
+  let jobRun = { startCount: 0, completion: Promise.resolve() };
   const isRunning = () => createdCount < orderCount && client.violations.length === 0;
 
   async function repeatVisits() {
     while (isRunning()) {
+      if (createdCount - jobRun.startCount > MAX_ORDERS_PER_JOB_RUN) await jobRun.completion;
       const firstIndex = Math.floor(createdCount / ORDERS_PER_USER);
       const user = random.pickItem(users.slice(firstIndex, firstIndex + ACTIVE_USER_COUNT));
       const newOrderCount = await simulateVisit(client, {
@@ -101,7 +105,8 @@ export async function runSimulation(
 
   async function repeatBackgroundWork() {
     while (isRunning()) {
-      await runBackgroundWork(client, 61);
+      jobRun = { startCount: createdCount, completion: runBackgroundWork(client, 61) };
+      await jobRun.completion;
       await setTimeout(JOB_INTERVAL_MS);
     }
   }

@@ -66,6 +66,9 @@ try {
     `Seed ${seed}: ${createdCount} orders, ${differenceWon} won of difference, ${violations.length} violations`,
   );
   process.exitCode = violations.length > 0 ? 1 : 0;
+} catch (error) {
+  console.error(`Seed ${seed}: the simulation did not finish`, error);
+  process.exitCode = 1;
 } finally {
   await server.stopServer();
   await dropDatabase(databaseName);
