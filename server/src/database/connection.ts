@@ -5,6 +5,7 @@ import {
   type Transaction as KyselyTransaction,
 } from 'kysely';
 import pg from 'pg';
+import { PreparedStatementPool } from './prepared-statements';
 import type { DB } from './tables.generated';
 
 /** A connection pool or an open transaction. */
@@ -51,7 +52,7 @@ export function connectToDatabase({
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
   const database = new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: new PreparedStatementPool(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   poolsByDatabase.set(database, pool);

@@ -1,3 +1,5 @@
+import { isOutdatedStatementError } from './prepared-statements';
+
 const UNAVAILABLE_ERROR_CODES = new Set([
   'EAI_AGAIN',
   'ECONNREFUSED',
@@ -20,7 +22,11 @@ const UNAVAILABLE_ERROR_CODES = new Set([
 const UNAVAILABLE_MESSAGE_PATTERN =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
-/** Whether `error` means that PostgreSQL is down or overloaded, so that a retry can succeed. */
-export function isDatabaseUnavailable({ code = '', message }: Error & { code?: string }): boolean {
-  return UNAVAILABLE_ERROR_CODES.has(code) || UNAVAILABLE_MESSAGE_PATTERN.test(message);
+/** Whether `error` means that PostgreSQL is down, overloaded or just migrated, so a retry can succeed. */
+export function isDatabaseUnavailable(error: Error & { code?: string }): boolean {
+  return (
+    UNAVAILABLE_ERROR_CODES.has(error.code ?? '') ||
+    UNAVAILABLE_MESSAGE_PATTERN.test(error.message) ||
+    isOutdatedStatementError(error)
+  );
 }

@@ -25,31 +25,32 @@ export function buildDiscountSnapshotQuery({
   completingOrder,
 }: DiscountQuery): RawBuilder<DiscountSnapshot> {
   const date = getSeoulDate(completingOrder?.createdAt ?? now);
+  // pg parses JSON much faster than an array of JSON values.
   return sql<DiscountSnapshot>`
     select
-      array(
+      to_json(array(
         select json_build_object(
           'id', id, 'tier', tier, 'expiry', expiry, 'discountPerLitre', discount_per_litre,
           'remainingBenefit', total_benefit - used_benefit)
         from membership_cards
         where user_id = ${userId} and expiry >= ${date}
         order by linked_at, id
-      ) as cards,
-      array(
+      )) as cards,
+      to_json(array(
         select json_build_object(
           'id', id, 'title', title, 'type', type, 'value', value, 'minSpend', min_spend,
           'validTo', valid_to, 'sequenceNumber', sequence_number, 'remaining', remaining)
         from coupons
         where user_id = ${userId} and ${date} between valid_from and valid_to
           and remaining is distinct from 0
-      ) as coupons,
+      )) as coupons,
       coalesce((select balance from point_balances where user_id = ${userId}), 0) as point_balance,
-      array(
+      to_json(array(
         select jsonb_array_elements(discount_lines)
         from orders
         where user_id = ${userId} and id is distinct from ${completingOrder?.id ?? null}
           and status in ('reserved', 'fueling') and (status = 'fueling' or expires_at > ${now})
-      ) as reserved_lines`;
+      )) as reserved_lines`;
 }
 
 export function subtractReservedLines({

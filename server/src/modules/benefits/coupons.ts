@@ -1,6 +1,7 @@
 import type { Coupon } from '@gadeuk/contracts/benefits';
 import type { CouponTerms, GrantAudience } from '@gadeuk/contracts/grants';
 import { type Selectable, sql } from 'kysely';
+import { analyzeTable } from '../../database/analyze-table';
 import type { Database, Transaction } from '../../database/connection';
 import type { Coupons } from '../../database/tables.generated';
 import { buildRecipientTable } from '../accounts/grant-recipients';
@@ -60,5 +61,6 @@ export async function grantCouponToAudience(
     select
       id, ${title}, ${type}, ${value}, ${minSpend}, ${validFrom}, ${validTo}, ${remaining}, ${now}
     from ${buildRecipientTable(audience)}`.execute(transaction);
+  await analyzeTable(transaction, 'coupons');
   return Number(numAffectedRows);
 }

@@ -1,5 +1,6 @@
 import type { GrantAudience } from '@gadeuk/contracts/grants';
 import { sql } from 'kysely';
+import { analyzeTable } from '../../database/analyze-table';
 import type { Database, Transaction } from '../../database/connection';
 import type { ScheduledJob } from '../../jobs/queue';
 import { buildRecipientTable } from '../accounts/grant-recipients';
@@ -43,6 +44,7 @@ export async function grantPointsToAudience(
     select id, ${amount}, ${reason}, ${now}
     from ${buildRecipientTable(audience)}
     order by id`.execute(transaction);
+  await analyzeTable(transaction, 'pendingPointCredits');
   return Number(numAffectedRows);
 }
 

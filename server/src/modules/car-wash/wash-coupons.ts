@@ -2,6 +2,7 @@ import type { WashCoupon } from '@gadeuk/contracts/car-wash';
 import type { GrantAudience, WashCouponTerms } from '@gadeuk/contracts/grants';
 import { getSeoulDate } from '@gadeuk/contracts/seoul-time';
 import { sql } from 'kysely';
+import { analyzeTable } from '../../database/analyze-table';
 import type { Database, Transaction } from '../../database/connection';
 import { buildRecipientTable } from '../accounts/grant-recipients';
 
@@ -75,5 +76,6 @@ export async function grantWashCouponToAudience(
     insert into wash_coupons (user_id, title, valid_to, created_at)
     select id, ${title}, ${validTo}, ${now}
     from ${buildRecipientTable(audience)}`.execute(transaction);
+  await analyzeTable(transaction, 'washCoupons');
   return Number(numAffectedRows);
 }

@@ -42,7 +42,7 @@ const findContextRow = createBatchedLookup(
     select users.id as key, member_level = 'full' as is_full_member, discounts.*,
       ${buildRevisionExpression(['stations'])} as revision
     from users cross join lateral (${snapshotQuery}) as discounts
-    where users.id = any(${userIds})
+    where users.id in (${sql.join(userIds)})
   `.execute(database);
     return rows;
   },

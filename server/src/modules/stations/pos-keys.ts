@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { IssuedPosKey, PosKey } from '@gadeuk/contracts/operator-stations';
 import { type Selectable, sql } from 'kysely';
+import { analyzeTable } from '../../database/analyze-table';
 import type { Database, Transaction } from '../../database/connection';
 import type { PosKeys } from '../../database/tables.generated';
 import { createNotFoundError, ProblemError } from '../../http/problem-error';
@@ -85,6 +86,7 @@ export async function issueMissingPosKeys(
     await insertPosKeys(transaction, posKeys, now);
     issuedKeys.push(...posKeys);
   }
+  await analyzeTable(transaction, 'posKeys');
   return issuedKeys;
 }
 
