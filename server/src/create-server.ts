@@ -1,9 +1,5 @@
 import Fastify, { LogController } from 'fastify';
-import {
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Dependencies } from './dependencies';
 import type { Api } from './http/api';
 import { registerAuditHooks } from './http/audit-hooks';
@@ -17,6 +13,7 @@ import { registerOpenApi } from './http/openapi';
 import { registerRateLimits } from './http/rate-limits';
 import { resolveRequestId } from './http/request-id';
 import { registerResponseHooks } from './http/response-hooks';
+import { compileResponseSerializer } from './http/response-serializer';
 import { registerSecurityHeaders } from './http/security-headers';
 import { SERVER_MODULES } from './module-list';
 
@@ -67,7 +64,7 @@ export async function createServer(dependencies: Dependencies): Promise<Api> {
     frameworkErrors: handleError,
   }).withTypeProvider<ZodTypeProvider>();
   server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler(serializerCompiler);
+  server.setSerializerCompiler(compileResponseSerializer);
   registerBodyParsers(server);
   registerErrorHandler(server);
   registerResponseHooks(server, dependencies);
