@@ -16,4 +16,6 @@ export interface ServerConfig {
   userRateLimit: number;
   /** A request gets 503 while this many queries wait for a database connection. */
   maxWaitingQueryCount: number;
+  /** Whether the station and place indexes are built at the start, or by the first search. */
+  preloadsSearchIndexes: boolean;
 }

@@ -24,6 +24,7 @@ function buildServerConfig(environment: Environment): ServerConfig {
     addressRateLimit: environment.ADDRESS_RATE_LIMIT,
     userRateLimit: environment.USER_RATE_LIMIT,
     maxWaitingQueryCount: environment.MAX_WAITING_QUERIES,
+    preloadsSearchIndexes: true,
   };
 }
 

@@ -17,6 +17,8 @@ export function buildDevConfig(
     addressRateLimit: UNLIMITED,
     userRateLimit: UNLIMITED,
     maxWaitingQueryCount: UNLIMITED,
+    // Each test starts a server, and few tests search.
+    preloadsSearchIndexes: false,
     ...overrides,
   };
 }

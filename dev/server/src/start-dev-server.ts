@@ -38,7 +38,8 @@ export async function startDevServer({
   await migrateDatabase(databaseUrl);
 
   const url = `http://${host}:${port}`;
-  const dependencies = createDevDependencies(buildDevConfig({ databaseUrl, publicUrl: url }));
+  const config = buildDevConfig({ databaseUrl, publicUrl: url, preloadsSearchIndexes: true });
+  const dependencies = createDevDependencies(config);
   dependencies.clock.advanceSeconds(await readClockOffsetSeconds(dependencies.database));
   await insertDevOperatorKey(dependencies);
   await seedDatabase(dependencies);

@@ -3,7 +3,7 @@ import type { Database } from './connection';
 
 /**
  * A row of `catalog_revisions`, which triggers replace. `stations` follows every write to a station
- * or a POS key. `station-reloads` follows only POS keys and deleted stations.
+ * or a POS key. `station-reloads` follows only deleted stations.
  */
 type CatalogName = 'stations' | 'station-reloads' | 'places';
 

@@ -80,3 +80,23 @@ it('shows each of several concurrent writers its own price', async () => {
 
   expect(readPrices).toEqual(prices);
 });
+
+it('shows a new price in a list whose filter was already used', async () => {
+  const { user, station } = await createIndexedStation();
+
+  await station.pos.put('/pos/prices', { prices: { gasoline: 1700 } });
+
+  expect((await user.api.get('/stations?fuel=gasoline')).body.items).toMatchObject([
+    { prices: { gasoline: 1700 } },
+  ]);
+});
+
+it('recommends a station at the next read after its first POS key', async () => {
+  const { user, station } = await createIndexedStation();
+  await server.database.deleteFrom('posKeys').execute();
+  await user.api.get('/recommendations');
+
+  await server.operator.post(`/operator/stations/${station.id}/pos-keys`);
+
+  expect((await user.api.get('/recommendations')).body.items).toMatchObject([{ id: station.id }]);
+});

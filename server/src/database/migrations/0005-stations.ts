@@ -70,9 +70,25 @@ create trigger replace_revision before insert or update or delete on stations
 create trigger replace_revision before insert or update or delete on pos_keys
   for each statement execute function replace_catalog_revision('stations');
 
--- The writes that change_number cannot show. Triggers fire in name order, so these run second.
+-- change_number cannot show a deletion. Triggers fire in name order, so this one runs second.
 create trigger replace_revision_of_reloads before delete on stations
   for each statement execute function replace_catalog_revision('station-reloads');
-create trigger replace_revision_of_reloads before insert or update or delete on pos_keys
-  for each statement execute function replace_catalog_revision('station-reloads');
+
+-- A POS key decides whether its station accepts orders, so its change is a change of the station.
+create function renumber_stations_of_keys() returns trigger language plpgsql as $$
+begin
+  update stations set change_number = default
+  where id = any(array(select station_id from changed_keys));
+  return null;
+end $$;
+
+create trigger renumber_stations_on_insert after insert on pos_keys
+  referencing new table as changed_keys
+  for each statement execute function renumber_stations_of_keys();
+create trigger renumber_stations_on_update after update on pos_keys
+  referencing new table as changed_keys
+  for each statement execute function renumber_stations_of_keys();
+create trigger renumber_stations_on_delete after delete on pos_keys
+  referencing old table as changed_keys
+  for each statement execute function renumber_stations_of_keys();
 `;

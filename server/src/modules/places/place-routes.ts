@@ -8,8 +8,9 @@ import { importPlaces } from './import-places';
 import { createPlaceIndexCache } from './place-index-cache';
 import { searchPlaces } from './search-places';
 
-export function registerPlaceRoutes(api: Api, { database }: Dependencies): void {
+export function registerPlaceRoutes(api: Api, { database, config }: Dependencies): void {
   const indexCache = createPlaceIndexCache(database);
+  if (config.preloadsSearchIndexes) api.addHook('onListen', () => indexCache.getValue());
 
   api.get('/places', {
     config: { audience: 'user' },

@@ -15,8 +15,13 @@ import { getRecommendations } from './recommendations';
 import { getStation, listNearestStations } from './search-stations';
 import { createStationIndexCache } from './station-index-cache';
 
-export function registerStationSearchRoutes(api: Api, { database, clock }: Dependencies): void {
+export function registerStationSearchRoutes(
+  api: Api,
+  { database, clock, config }: Dependencies,
+): void {
   const dependencies = { database, clock, indexCache: createStationIndexCache(database) };
+  if (config.preloadsSearchIndexes)
+    api.addHook('onListen', () => dependencies.indexCache.getValue());
 
   api.get('/stations', {
     config: { audience: 'user' },

@@ -4,10 +4,10 @@ import { selectStations, type StationRow } from '../stations/station-queries';
 import { type IndexedStation, StationIndex } from './station-index';
 
 /** Other requests run between pages. */
-const PAGE_SIZE = 5_000;
+const PAGE_SIZE = 1_000;
 
 interface LoadedStations {
-  stationsById: Map<string, IndexedStation>;
+  index: StationIndex;
   lastChangeNumber: number;
 }
 
@@ -38,7 +38,7 @@ async function loadChangedStations(database: Database, loaded: LoadedStations): 
       .limit(PAGE_SIZE)
       .execute();
     for (const row of rows) {
-      loaded.stationsById.set(row.id, serializeStation(row));
+      loaded.index.saveStation(serializeStation(row));
       loaded.lastChangeNumber = row.changeNumber;
     }
   } while (rows.length === PAGE_SIZE);
@@ -46,17 +46,17 @@ async function loadChangedStations(database: Database, loaded: LoadedStations): 
 
 /**
  * Prices change all day, so a refresh reads only the changed rows. `changeNumber` cannot show a
- * deleted station or a changed POS key, so `station-reloads` restarts the loading after those.
+ * deleted station, so `station-reloads` restarts the loading after a deletion.
  */
 export function createStationIndexCache(database: Database): CatalogCache<StationIndex> {
   const loadedStationsCache = createCatalogCache<LoadedStations>(
     database,
     ['station-reloads'],
-    () => Promise.resolve({ stationsById: new Map(), lastChangeNumber: 0 }),
+    () => Promise.resolve({ index: new StationIndex(), lastChangeNumber: 0 }),
   );
   return createCatalogCache(database, ['stations'], async () => {
     const loadedStations = await loadedStationsCache.getValue();
     await loadChangedStations(database, loadedStations);
-    return new StationIndex(loadedStations.stationsById);
+    return loadedStations.index;
   });
 }

@@ -28,6 +28,7 @@ interface NearestQuery extends Omit<StationFilter, 'brand'> {
 }
 
 interface StationTree {
+  filter: StationFilter;
   stations: IndexedStation[];
   tree: KDBush;
 }
@@ -42,10 +43,11 @@ function matchesFilter(station: IndexedStation, filter: StationFilter): boolean 
   );
 }
 
-function buildStationTree(stations: IndexedStation[]): StationTree {
+function buildStationTree(allStations: IndexedStation[], filter: StationFilter): StationTree {
+  const stations = allStations.filter((station) => matchesFilter(station, filter));
   const tree = new KDBush(stations.length);
   for (const { lng, lat } of stations) tree.add(lng, lat);
-  return { stations, tree: tree.finish() };
+  return { filter, stations, tree: tree.finish() };
 }
 
 /**
@@ -53,9 +55,25 @@ function buildStationTree(stations: IndexedStation[]): StationTree {
  * every station when few match. A tree holds one brand or all, which bounds the number of trees.
  */
 export class StationIndex {
+  private readonly stationsById = new Map<string, IndexedStation>();
   private readonly treesByFilter = new Map<string, StationTree>();
 
-  constructor(private readonly stationsById: ReadonlyMap<string, IndexedStation>) {}
+  /** Adds or updates a station. It discards only the trees that change, so a new price keeps all. */
+  saveStation(station: IndexedStation): void {
+    const savedStation = this.stationsById.get(station.id);
+    if (savedStation?.lat !== station.lat || savedStation.lng !== station.lng) {
+      this.stationsById.set(station.id, station);
+      this.treesByFilter.clear();
+      return;
+    }
+    for (const [filterKey, { filter }] of this.treesByFilter) {
+      if (matchesFilter(savedStation, filter) !== matchesFilter(station, filter)) {
+        this.treesByFilter.delete(filterKey);
+      }
+    }
+    // The remaining trees refer to this object.
+    Object.assign(savedStation, station);
+  }
 
   findStation(stationId: string): IndexedStation | undefined {
     return this.stationsById.get(stationId);
@@ -81,8 +99,7 @@ export class StationIndex {
     const filterKey = [brand, fuelType, isSelf, hasCarWash, acceptsOrders].join();
     let stationTree = this.treesByFilter.get(filterKey);
     if (!stationTree) {
-      const stations = [...this.stationsById.values()];
-      stationTree = buildStationTree(stations.filter((station) => matchesFilter(station, filter)));
+      stationTree = buildStationTree([...this.stationsById.values()], filter);
       this.treesByFilter.set(filterKey, stationTree);
     }
     return stationTree;
