@@ -16,7 +16,7 @@ export interface SpreadsheetRow<Field extends string> {
   error?: string;
 }
 
-interface Spreadsheet<Field extends string> {
+export interface Spreadsheet<Field extends string> {
   usedColumns: string[];
   ignoredColumns: string[];
   /** The rows below the header, without empty rows, notes and repeated headers. */

@@ -133,3 +133,18 @@ it('returns 401 for a user session', async () => {
 
   expect(response.status).toBe(401);
 });
+
+it('rejects a row that repeats a place of an earlier batch at another location', async () => {
+  const fillerLines = Array.from({ length: 1_000 }, (_, index) => `쉼터${index},경기도,37.2,127.3`);
+
+  const response = await importLines([
+    HEADER,
+    ARBORETUM_ROW,
+    ...fillerLines,
+    '솔뫼수목원,경기도 이천시,37.3,127.5',
+  ]);
+
+  expect(response.body.rejectedRows).toEqual([
+    { rowNumber: 1_003, reason: 'Row 2 has the same name and region at another location' },
+  ]);
+});

@@ -146,3 +146,47 @@ it.each(['A1', ''])('rejects a repeated row with the 고유번호 %j', async (ex
     rejectedRows: [{ rowNumber: 3, reason: 'The row is a duplicate of row 2' }],
   });
 });
+
+/** With these between them, two rows are in different batches. */
+const FILLER_LINES = Array.from({ length: 1_000 }, (_, index) => `,새 주유소,중앙로 ${index},1700`);
+
+it('rejects a repeated row in a later batch', async () => {
+  await createTestStation(server, { externalId: 'A1' });
+
+  const report = await importLines(server, [
+    '고유번호,상호,주소,휘발유',
+    'A1,,,1700',
+    ...FILLER_LINES,
+    'A1,,,1800',
+  ]);
+
+  expect(report.rejectedRows.at(-1)).toEqual({
+    rowNumber: 1_003,
+    reason: 'The row is a duplicate of row 2',
+  });
+});
+
+it('matches by 고유번호 in a later batch before the address in an earlier one', async () => {
+  await createTestStation(server, { name: '가득', address: ADDRESS, externalId: 'A1' });
+
+  await importLines(server, [
+    '고유번호,상호,주소,휘발유',
+    `,가득,${ADDRESS},1700`,
+    ...FILLER_LINES,
+    'A1,,,1800',
+  ]);
+
+  expect(await listStoredStations(server)).toMatchObject([{ prices: { gasoline: 1800 } }]);
+});
+
+it('creates the stations of more addresses than one batch holds', async () => {
+  const lines = FILLER_LINES.map((line) => `${line},37.5,127`);
+
+  const report = await importLines(server, [
+    '고유번호,상호,주소,휘발유,위도,경도',
+    ...lines,
+    `,가득,${ADDRESS},1700,37.5,127`,
+  ]);
+
+  expect(report.createdCount).toBe(1_001);
+});

@@ -12,6 +12,7 @@ create table imported_places (
   lng double precision not null,
   aliases text[] not null default '{}'
 );
+create index on imported_places (name);
 
 create trigger replace_revision before insert or update or delete on imported_places
   for each statement execute function replace_catalog_revision('places');

@@ -5,38 +5,43 @@ import type { ImportReport, RejectedRow } from '@gadeuk/contracts/imports';
 import { sql } from 'kysely';
 import type { Database, Transaction } from '../../database/connection';
 import { runTransaction } from '../../database/dry-run';
-import { readSpreadsheet } from '../../spreadsheet/read-spreadsheet';
-import { iterateBatches } from '../../utils/iterate-batches';
+import { readSpreadsheet, type SpreadsheetRow } from '../../spreadsheet/read-spreadsheet';
+import { collectBatches } from '../../utils/iterate-batches';
 import { appendToGroup } from './append-to-group';
 import { SAME_PLACE_DISTANCE_METERS } from './merge-sources';
 import { parsePlaceRow, PLACE_FILE_LAYOUT, type PlaceRow } from './parse-place-row';
-import { visitInBatches } from './visit-in-batches';
 
 type StoredPlace = PlaceRow & { id: string };
 
-interface PlaceFile {
-  validRows: { rowNumber: number; place: PlaceRow }[];
-  rejectedRows: RejectedRow[];
-  ignoredColumns: string[];
+interface ValidRow {
+  rowNumber: number;
+  place: PlaceRow;
 }
 
-async function readPlaceFile(file: Buffer): Promise<PlaceFile> {
-  const { ignoredColumns, rows } = await readSpreadsheet(file, PLACE_FILE_LAYOUT);
-  const placeFile: PlaceFile = { validRows: [], rejectedRows: [], ignoredColumns };
+/** What the batches of one import share. */
+interface ImportProgress {
+  report: ImportReport;
+  firstRowNumbersById: Map<string, number>;
+}
+
+/** Appends the invalid rows to `rejectedRows`. */
+async function* parseValidRows(
+  rows: AsyncIterable<SpreadsheetRow<string>>,
+  rejectedRows: RejectedRow[],
+): AsyncGenerator<ValidRow> {
   for await (const { rowNumber, cells, error } of rows) {
     const result = parsePlaceRow(cells);
     if (error) {
-      placeFile.rejectedRows.push({ rowNumber, reason: error });
+      rejectedRows.push({ rowNumber, reason: error });
     } else if (result.success) {
-      placeFile.validRows.push({ rowNumber, place: result.data });
+      yield { rowNumber, place: result.data };
     } else {
       const reasons = result.error.issues.map(
         ({ path, message }) => `${path.join('.')}: ${message}`,
       );
-      placeFile.rejectedRows.push({ rowNumber, reason: reasons.join('; ') });
+      rejectedRows.push({ rowNumber, reason: reasons.join('; ') });
     }
   }
-  return placeFile;
 }
 
 function formatFullName({ region, name }: PlaceRow): string {
@@ -48,67 +53,62 @@ function isNearby(first: PlaceRow, second: PlaceRow): boolean {
 }
 
 /** Name and region identify a place. Without a region, name and location do. */
-async function planImport(
-  { validRows, rejectedRows, ignoredColumns }: PlaceFile,
+function listChangedPlaces(
+  rows: ValidRow[],
   storedPlaces: StoredPlace[],
-): Promise<{ report: ImportReport; changedPlaces: StoredPlace[] }> {
-  const report = {
-    createdCount: 0,
-    updatedCount: 0,
-    unchangedCount: 0,
-    ignoredColumns,
-    rejectedRows: [...rejectedRows],
-  };
-  const changedPlaces: StoredPlace[] = [];
+  { report, firstRowNumbersById }: ImportProgress,
+): StoredPlace[] {
   const placesByFullName = new Map<string, StoredPlace[]>();
-  const firstRowsById = new Map<string, PlaceFile['validRows'][number]>();
+  for (const place of storedPlaces) appendToGroup(placesByFullName, formatFullName(place), place);
 
-  function addPlace(place: StoredPlace): void {
-    appendToGroup(placesByFullName, formatFullName(place), place);
-  }
-
-  await visitInBatches(storedPlaces, addPlace);
-  await visitInBatches(validRows, ({ rowNumber, place }) => {
+  const changedPlaces: StoredPlace[] = [];
+  for (const { rowNumber, place } of rows) {
     const homonyms = placesByFullName.get(formatFullName(place));
     const knownPlace = homonyms?.find((homonym) => place.region !== '' || isNearby(homonym, place));
-    const newPlace = { ...place, id: knownPlace?.id ?? randomUUID() };
-    const firstRow = firstRowsById.get(newPlace.id);
-    if (firstRow) {
+    const firstRowNumber = knownPlace && firstRowNumbersById.get(knownPlace.id);
+    if (firstRowNumber) {
+      const reason = `Row ${firstRowNumber} has the same name and region at another location`;
       // A list of rail stations repeats an interchange for each of its lines.
-      if (isNearby(firstRow.place, place)) report.unchangedCount += 1;
-      else
-        report.rejectedRows.push({
-          rowNumber,
-          reason: `Row ${firstRow.rowNumber} has the same name and region at another location`,
-        });
-      return;
+      if (isNearby(knownPlace, place)) report.unchangedCount += 1;
+      else report.rejectedRows.push({ rowNumber, reason });
+      continue;
     }
-    firstRowsById.set(newPlace.id, { rowNumber, place });
+
+    const newPlace = { ...place, id: knownPlace?.id ?? randomUUID() };
+    firstRowNumbersById.set(newPlace.id, rowNumber);
     if (isDeepStrictEqual(knownPlace, newPlace)) {
       report.unchangedCount += 1;
     } else if (knownPlace) {
       report.updatedCount += 1;
-      changedPlaces.push(newPlace);
+      changedPlaces.push(Object.assign(knownPlace, newPlace));
     } else {
       report.createdCount += 1;
       changedPlaces.push(newPlace);
-      addPlace(newPlace);
+      appendToGroup(placesByFullName, formatFullName(place), newPlace);
     }
-  });
-  report.rejectedRows.sort((first, second) => first.rowNumber - second.rowNumber);
-  return { report, changedPlaces };
+  }
+  return changedPlaces;
 }
 
-async function savePlaces(transaction: Transaction, places: StoredPlace[]): Promise<void> {
-  for await (const batch of iterateBatches(places)) {
-    // One JSON parameter allocates far less than one parameter per value.
-    await sql`
-      insert into imported_places
-      select * from json_populate_recordset(null::imported_places, ${JSON.stringify(batch)})
-      on conflict (id) do update set
-        kind = excluded.kind, lat = excluded.lat, lng = excluded.lng, aliases = excluded.aliases
-    `.execute(transaction);
-  }
+async function importBatch(
+  transaction: Transaction,
+  rows: ValidRow[],
+  progress: ImportProgress,
+): Promise<void> {
+  const storedPlaces = await transaction
+    .selectFrom('importedPlaces')
+    .selectAll()
+    .where(sql<boolean>`name = any(${rows.map(({ place }) => place.name)})`)
+    .execute();
+  const changedPlaces = listChangedPlaces(rows, storedPlaces, progress);
+  if (changedPlaces.length === 0) return;
+  // One JSON parameter allocates far less than one parameter per value.
+  await sql`
+    insert into imported_places
+    select * from json_populate_recordset(null::imported_places, ${JSON.stringify(changedPlaces)})
+    on conflict (id) do update set
+      kind = excluded.kind, lat = excluded.lat, lng = excluded.lng, aliases = excluded.aliases
+  `.execute(transaction);
 }
 
 /** Adds and updates the places of `file`. A place that the file omits stays. */
@@ -117,13 +117,22 @@ export async function importPlaces(
   file: Buffer,
   options: { dryRun: boolean },
 ): Promise<ImportReport> {
-  const placeFile = await readPlaceFile(file);
-  return runTransaction(database, options, async (transaction) => {
+  const { ignoredColumns, rows } = await readSpreadsheet(file, PLACE_FILE_LAYOUT);
+  const report: ImportReport = {
+    createdCount: 0,
+    updatedCount: 0,
+    unchangedCount: 0,
+    ignoredColumns,
+    rejectedRows: [],
+  };
+  await runTransaction(database, options, async (transaction) => {
     // Without the lock, concurrent imports would each create a place that both files have.
     await sql`lock table imported_places in share row exclusive mode`.execute(transaction);
-    const storedPlaces = await transaction.selectFrom('importedPlaces').selectAll().execute();
-    const { report, changedPlaces } = await planImport(placeFile, storedPlaces);
-    await savePlaces(transaction, changedPlaces);
-    return report;
+    const progress: ImportProgress = { report, firstRowNumbersById: new Map() };
+    for await (const batch of collectBatches(parseValidRows(rows, report.rejectedRows))) {
+      await importBatch(transaction, batch, progress);
+    }
   });
+  report.rejectedRows.sort((first, second) => first.rowNumber - second.rowNumber);
+  return report;
 }

@@ -14,7 +14,7 @@ import { runTransaction } from '../../database/dry-run';
 import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
 import { importFileSchema } from '../../spreadsheet/import-file-schema';
-import { importStations, parseStationFile } from './import/import-stations';
+import { importStations, openStationFile } from './import/import-stations';
 import { getOperatorStation, listOperatorStations } from './station-queries';
 import { saveStation, updateStation } from './station-updates';
 
@@ -80,8 +80,8 @@ export function registerOperatorRoutes(api: Api, { database, clock }: Dependenci
       response: { 200: importReportSchema },
     },
     handler: async ({ query, body }) => {
-      // Parsing needs no lock, so it precedes the transaction.
-      const stationFile = await parseStationFile(body);
+      // Unpacking a workbook needs no lock, so it precedes the transaction.
+      const stationFile = await openStationFile(body);
       return runTransaction(database, query, (transaction) =>
         importStations(transaction, stationFile, clock.getTime()),
       );

@@ -1,24 +1,22 @@
 import type { ImportReport, RejectedRow } from '@gadeuk/contracts/imports';
+import { analyzeTable } from '../../../database/analyze-table';
 import type { Transaction } from '../../../database/connection';
 import { ProblemError } from '../../../http/problem-error';
-import { readSpreadsheet } from '../../../spreadsheet/read-spreadsheet';
-import { iterateBatches } from '../../../utils/iterate-batches';
+import { readSpreadsheet, type Spreadsheet } from '../../../spreadsheet/read-spreadsheet';
 import { recordPriceChanges } from '../station-prices';
 import { lockStations } from '../station-updates';
 import { matchRows } from './match-rows';
 import { type ImportRow, parseStationRow } from './parse-station-row';
 import { resolveMatch, type StationChange } from './resolve-match';
-import { STATION_LAYOUT } from './station-layout';
-import { readStoredStations, upsertStations } from './stored-stations';
+import { STATION_LAYOUT, type StationField } from './station-layout';
+import { upsertStations } from './stored-stations';
 
-interface StationFile {
-  rows: ImportRow[];
-  invalidRows: RejectedRow[];
-  ignoredColumns: string[];
-}
+type StationFile = Spreadsheet<StationField>;
 
-export async function parseStationFile(file: Buffer): Promise<StationFile> {
-  const { rows, usedColumns, ignoredColumns } = await readSpreadsheet(file, STATION_LAYOUT);
+/** Checks the header. The rows are parsed as they are imported. */
+export async function openStationFile(file: Buffer): Promise<StationFile> {
+  const stationFile = await readSpreadsheet(file, STATION_LAYOUT);
+  const { usedColumns, ignoredColumns } = stationFile;
   if (usedColumns.length === 1) {
     const foundColumns = [...usedColumns, ...ignoredColumns].join(', ');
     throw new ProblemError(
@@ -26,14 +24,19 @@ export async function parseStationFile(file: Buffer): Promise<StationFile> {
       `No column has station data. Found: ${foundColumns}. Required: name, address, lat and lng to create stations, or a column such as gasoline to update them`,
     );
   }
+  return stationFile;
+}
 
-  const stationFile: StationFile = { rows: [], invalidRows: [], ignoredColumns };
+/** Appends the invalid rows to `rejectedRows`. */
+async function* parseValidRows(
+  { rows }: StationFile,
+  rejectedRows: RejectedRow[],
+): AsyncGenerator<ImportRow> {
   for await (const row of rows) {
     const result = parseStationRow(row);
-    if ('reason' in result) stationFile.invalidRows.push(result);
-    else stationFile.rows.push(result);
+    if ('reason' in result) rejectedRows.push(result);
+    else yield result;
   }
-  return stationFile;
 }
 
 async function saveChanges(
@@ -53,15 +56,13 @@ async function saveChanges(
 
 export async function importStations(
   transaction: Transaction,
-  { rows, invalidRows, ignoredColumns }: StationFile,
+  stationFile: StationFile,
   now: Date,
 ): Promise<ImportReport> {
   await lockStations(transaction);
-  const matches = await matchRows(rows, readStoredStations(transaction));
-
   const counts = { created: 0, updated: 0, unchanged: 0 };
-  const rejectedRows = [...invalidRows];
-  for await (const batch of iterateBatches(matches)) {
+  const rejectedRows: RejectedRow[] = [];
+  for await (const batch of matchRows(transaction, parseValidRows(stationFile, rejectedRows))) {
     const changes: StationChange[] = [];
     for (const match of batch) {
       const result = resolveMatch(match, now);
@@ -74,12 +75,14 @@ export async function importStations(
     }
     await saveChanges(transaction, changes, now);
   }
+  await analyzeTable(transaction, 'stations');
+  await analyzeTable(transaction, 'stationPriceChanges');
 
   return {
     createdCount: counts.created,
     updatedCount: counts.updated,
     unchangedCount: counts.unchanged,
-    ignoredColumns,
+    ignoredColumns: stationFile.ignoredColumns,
     rejectedRows: rejectedRows.sort((first, second) => first.rowNumber - second.rowNumber),
   };
 }

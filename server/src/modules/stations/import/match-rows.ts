@@ -1,7 +1,14 @@
-import { iterateBatches } from '../../../utils/iterate-batches';
-import { buildAddressKey, buildNameKey } from './match-keys';
+import type { Transaction } from '../../../database/connection';
+import { collectBatches } from '../../../utils/iterate-batches';
+import {
+  type AddressGroup,
+  createAddressTable,
+  fetchAddressGroups,
+  insertAddressEntries,
+} from './address-groups';
+import { buildNameKey } from './match-keys';
 import type { ImportRow } from './parse-station-row';
-import type { StoredStation } from './stored-stations';
+import { findStoredStations, type StoredStation } from './stored-stations';
 
 const MAX_LISTED_STATION_COUNT = 3;
 
@@ -80,44 +87,65 @@ function listIdentityKeys(row: ImportRow, station?: StoredStation): string[] {
   return [`${row.addressKey} ${row.nameKey}`];
 }
 
-/** Matches by ID, else by address with the name to break a tie. No station gets two rows. */
-export async function matchRows(
+/** Adds the rows that only their address can match to the address table, and matches the others. */
+async function matchBatchById(
+  transaction: Transaction,
   rows: ImportRow[],
-  stations: AsyncIterable<StoredStation>,
+  rowNumbersByIdentity: Map<string, number>,
 ): Promise<RowMatch[]> {
   const stationsById = new Map<string, StoredStation[]>();
-  const stationsByAddress = new Map<string, StoredStation[]>();
-  for await (const station of stations) {
+  const ids = rows.flatMap((row) => row.ids);
+  for (const station of await findStoredStations(transaction, ids)) {
     addToGroup(stationsById, station.id, station);
     if (station.externalId) addToGroup(stationsById, station.externalId, station);
-    addToGroup(stationsByAddress, buildAddressKey(station.address), station);
   }
 
   const matches: RowMatch[] = [];
-  const rowNumbersByIdentity = new Map<string, number>();
-  const rowsByAddress = new Map<string, ImportRow[]>();
-  for await (const batch of iterateBatches(rows)) {
-    for (const row of batch) {
-      const idMatch = matchById(row, stationsById);
-      const identityKeys = listIdentityKeys(row, idMatch?.station);
-      const firstRowNumber = identityKeys.map((key) => rowNumbersByIdentity.get(key)).find(Boolean);
-      if (firstRowNumber) {
-        matches.push({ row, rejectionReason: `The row is a duplicate of row ${firstRowNumber}` });
-        continue;
-      }
-      for (const key of identityKeys) rowNumbersByIdentity.set(key, row.rowNumber);
-      if (!idMatch && row.addressKey) addToGroup(rowsByAddress, row.addressKey, row);
-      else matches.push(idMatch ?? { row });
+  const addressEntries = [];
+  for (const row of rows) {
+    const idMatch = matchById(row, stationsById);
+    const identityKeys = listIdentityKeys(row, idMatch?.station);
+    const firstRowNumber = identityKeys.map((key) => rowNumbersByIdentity.get(key)).find(Boolean);
+    if (firstRowNumber) {
+      matches.push({ row, rejectionReason: `The row is a duplicate of row ${firstRowNumber}` });
+      continue;
     }
+    for (const key of identityKeys) rowNumbersByIdentity.set(key, row.rowNumber);
+    if (!idMatch && row.addressKey) addressEntries.push({ addressKey: row.addressKey, row });
+    else matches.push(idMatch ?? { row });
   }
-
-  const isClaimed = (station: StoredStation): boolean => rowNumbersByIdentity.has(station.id);
-  for await (const batch of iterateBatches([...rowsByAddress])) {
-    for (const [addressKey, addressRows] of batch) {
-      const addressStations = stationsByAddress.get(addressKey) ?? [];
-      for (const match of matchAtAddress(addressRows, addressStations, isClaimed))
-        matches.push(match);
-    }
-  }
+  await insertAddressEntries(transaction, addressEntries);
   return matches;
+}
+
+async function matchBatchByAddress(
+  transaction: Transaction,
+  groups: AddressGroup[],
+  isClaimed: (station: StoredStation) => boolean,
+): Promise<RowMatch[]> {
+  const ids = groups.flatMap((group) => group.stationIds);
+  const stations = await findStoredStations(transaction, ids);
+  const stationsById = new Map(stations.map((station) => [station.id, station]));
+  return groups.flatMap(({ rows, stationIds }) => {
+    const addressStations = stationIds.map((id) => stationsById.get(id)!);
+    return matchAtAddress(rows, addressStations, isClaimed);
+  });
+}
+
+/**
+ * Matches by ID, else by address with the name to break a tie. No station gets two rows, so the
+ * caller can save each batch before it takes the next.
+ */
+export async function* matchRows(
+  transaction: Transaction,
+  rows: AsyncIterable<ImportRow>,
+): AsyncGenerator<RowMatch[]> {
+  await createAddressTable(transaction);
+  const rowNumbersByIdentity = new Map<string, number>();
+  for await (const batch of collectBatches(rows)) {
+    yield matchBatchById(transaction, batch, rowNumbersByIdentity);
+  }
+  for await (const groups of fetchAddressGroups(transaction)) {
+    yield matchBatchByAddress(transaction, groups, ({ id }) => rowNumbersByIdentity.has(id));
+  }
 }

@@ -2,22 +2,19 @@ import { type Selectable, sql } from 'kysely';
 import type { Transaction } from '../../../database/connection';
 import type { Stations } from '../../../database/tables.generated';
 
-const PAGE_SIZE = 2_000;
-
 export type StoredStation = Omit<Selectable<Stations>, 'changeNumber'>;
 
-export async function* readStoredStations(transaction: Transaction): AsyncGenerator<StoredStation> {
-  let page: StoredStation[] = [];
-  do {
-    page = await transaction
-      .selectFrom('stations')
-      .selectAll()
-      .where('id', '>', page.at(-1)?.id ?? '')
-      .orderBy('id')
-      .limit(PAGE_SIZE)
-      .execute();
-    yield* page;
-  } while (page.length === PAGE_SIZE);
+/** The stations whose `id` or `externalId` is one of `ids`. */
+export function findStoredStations(
+  transaction: Transaction,
+  ids: string[],
+): Promise<StoredStation[]> {
+  return transaction
+    .selectFrom('stations')
+    .selectAll()
+    .where(sql<boolean>`id = any(${ids}) or external_id = any(${ids})`)
+    .orderBy('id')
+    .execute();
 }
 
 /** One JSON parameter compiles much faster than 14 parameters a station. */
