@@ -37,3 +37,4 @@ export const CARD_PALETTES = {
 } satisfies Record<string, CardPalette>;
 
 export const WATER_COLOR = '#6FB1D6';
+export const SCRIM_COLOR = '#000000';

@@ -13,7 +13,9 @@ type EntryName = keyof typeof AGE_TEXT_KEYS;
 function useCacheAgeText(entryName: EntryName): string | undefined {
   const { t } = useTranslation();
   const today = useSeoulDate();
-  const time = useAppSelector((state) => state.offlineCache.receivedAt[entryName]);
+  const time = useAppSelector(({ offlineCache }) =>
+    offlineCache[entryName]?.length ? offlineCache.receivedAt[entryName] : undefined,
+  );
   if (!time) return undefined;
 
   const day = getSeoulDate(new Date(time)) === today ? 'today' : 'earlier';

@@ -1,8 +1,9 @@
 import { Image } from 'expo-image';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import { SCRIM_COLOR } from '@/constants/benefit-artwork';
 import { useTheme } from '@/hooks/useTheme';
 
 function FallbackArtwork(): ReactNode {
@@ -32,6 +33,24 @@ function FallbackArtwork(): ReactNode {
   );
 }
 
+/** Keeps white text on the left readable, even on a light image. */
+function TextScrim(): ReactNode {
+  const gradientId = useId();
+  return (
+    <View aria-hidden className="absolute inset-0">
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id={gradientId}>
+            <Stop offset={0.52} stopColor={SCRIM_COLOR} stopOpacity={0.55} />
+            <Stop offset={0.76} stopColor={SCRIM_COLOR} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}
+
 /** Fills its parent with the event's image, or with a drawn gift when the image fails to load. */
 export function EventArtwork({ imageUrl }: { imageUrl: string }): ReactNode {
   const [failedUrl, setFailedUrl] = useState<string>();
@@ -49,6 +68,7 @@ export function EventArtwork({ imageUrl }: { imageUrl: string }): ReactNode {
           style={StyleSheet.absoluteFill}
         />
       )}
+      <TextScrim />
     </View>
   );
 }

@@ -4,30 +4,23 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CARD_CLASS_NAME } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { getEventSummary } from '@/utils/events';
-import { EventArtwork } from './EventArtwork';
-import { EventBadge } from './EventBadge';
+import { EventPoster } from './EventPoster';
 
 export function EventCard({ event }: { event: MemberEvent }): ReactNode {
   const { t } = useTranslation();
   return (
     <Touchable onPress={() => router.push(`/events/${event.id}`)} className={CARD_CLASS_NAME}>
-      <View className="aspect-[5/2]">
-        <EventArtwork imageUrl={event.imageUrl} />
-        <View className="absolute left-4 top-4">
-          <EventBadge event={event} />
-        </View>
-      </View>
-      <View className="gap-0.5 px-4 py-3">
-        <Text size="label" weight="bold">
-          {event.title}
-        </Text>
-        <Text size="caption" color="textMuted">
+      <EventPoster event={event} />
+      <View className="flex-row items-center gap-2 px-4 py-3.5">
+        <Text weight="semibold" className="flex-1">
           {getEventSummary(event, t)}
         </Text>
+        <Icon name="chevron-forward" size={18} color="textMuted" />
       </View>
     </Touchable>
   );
@@ -36,11 +29,8 @@ export function EventCard({ event }: { event: MemberEvent }): ReactNode {
 export function EventCardSkeleton(): ReactNode {
   return (
     <View className={CARD_CLASS_NAME}>
-      <SkeletonBlock className="aspect-[5/2]" />
-      <View className="gap-2 p-4">
-        <SkeletonBlock className="h-4 w-2/5 rounded-full" />
-        <SkeletonBlock className="h-3 w-3/5 rounded-full" />
-      </View>
+      <SkeletonBlock className="h-[152px]" />
+      <SkeletonBlock className="m-4 h-4 w-3/5 rounded-full" />
     </View>
   );
 }

@@ -3,8 +3,10 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CARD_CLASS_NAME } from '@/components/ui/Card';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { Header } from '@/components/ui/Header';
+import { ListRow } from '@/components/ui/ListRow';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
@@ -12,9 +14,9 @@ import { Text } from '@/components/ui/Text';
 import { eventsApi } from '@/store/endpoints/events';
 import type { QueryResult } from '@/store/query-result';
 import { getLastEventDate } from '@/utils/events';
-import { EventArtwork } from './EventArtwork';
-import { EventBadge } from './EventBadge';
+import { EventCardSkeleton } from './EventCard';
 import { EventFooter } from './EventFooter';
+import { EventPoster } from './EventPoster';
 import { EventRewardCard } from './EventRewardCard';
 
 /** Has data at once when the event list holds the event. */
@@ -27,10 +29,10 @@ function useEvent(eventId: string): QueryResult<MemberEvent> {
 function EventSkeleton(): ReactNode {
   return (
     <Skeleton>
-      <SkeletonBlock className="aspect-[2/1] rounded-card" />
-      <SkeletonBlock className="mt-2 h-6 w-3/5 rounded-full" />
-      <SkeletonBlock className="h-3.5 w-2/5 rounded-full" />
+      <EventCardSkeleton />
       <SkeletonBlock className="h-24 rounded-card" />
+      <SkeletonBlock className="mt-2 h-3.5 rounded-full" />
+      <SkeletonBlock className="h-3.5 w-3/5 rounded-full" />
     </Skeleton>
   );
 }
@@ -38,24 +40,17 @@ function EventSkeleton(): ReactNode {
 function EventDetails({ event }: { event: MemberEvent }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="gap-4">
-      <View className="aspect-[2/1] overflow-hidden rounded-card">
-        <EventArtwork imageUrl={event.imageUrl} />
-        <View className="absolute left-4 top-4">
-          <EventBadge event={event} />
-        </View>
-      </View>
-      <View className="gap-0.5">
-        <Text role="heading" size="title" weight="bold">
-          {event.title}
-        </Text>
-        <Text color="textMuted">
-          {t('events.period', { startAt: event.startAt, endAt: getLastEventDate(event) })}
-        </Text>
+    <>
+      <View className={CARD_CLASS_NAME}>
+        <EventPoster event={event} />
+        <ListRow
+          icon="calendar-clear-outline"
+          title={t('events.period', { startAt: event.startAt, endAt: getLastEventDate(event) })}
+        />
       </View>
       <EventRewardCard event={event} />
-      <Text>{event.body}</Text>
-    </View>
+      <Text className="px-1 pt-2">{event.body}</Text>
+    </>
   );
 }
 

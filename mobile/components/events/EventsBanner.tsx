@@ -41,7 +41,7 @@ function EventCarousel({ events }: { events: MemberEvent[] }): ReactNode {
           <Pagination
             count={events.length}
             progress={progress}
-            containerStyle={{ gap: 4 }}
+            containerStyle={{ gap: 0 }}
             dotStyle={{ ...dotStyle, opacity: 0.5 }}
             activeDotStyle={{ ...dotStyle, width: 16, opacity: 1 }}
           />

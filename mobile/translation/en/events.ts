@@ -28,7 +28,7 @@ export const events = {
     washCoupon: 'Wash coupon',
     pointTerms: '1 point takes ₩1 off a fill-up',
     couponTerms: 'Use by {{validTo, date}}',
-    couponTermsWithMinimum: 'On {{minSpend, won}} or more · use by {{validTo, monthDay}}',
+    couponTermsWithMinimum: 'Min. {{minSpend, won}} · use by {{validTo, monthDay}}',
     washCouponTerms: '{{title}} · use by {{validTo, monthDay}}',
     open: { points: 'See my points', coupon: 'See my coupons', washCoupon: 'Go to Car wash' },
   },

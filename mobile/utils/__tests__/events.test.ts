@@ -25,7 +25,7 @@ it.each([
 it("states a coupon reward's minimum spend", () => {
   const reward = { type: 'coupon', coupon: { minSpend: 30_000, validTo: '2027-02-07' } };
 
-  expect(getRewardTerms(reward, t)).toBe('On ₩30,000 or more · use by 7 Feb');
+  expect(getRewardTerms(reward, t)).toBe('Min. ₩30,000 · use by 7 Feb');
 });
 
 it.each([
