@@ -4,13 +4,9 @@ import colorTokens from './constants/color-tokens.json';
 const BUNDLE_ID = 'kr.gadeuk.app';
 // Paths are absolute, because dev/mobile extends this config from its own directory.
 const ASSET_DIRECTORY = `${__dirname}/assets`;
-const {
-  API_URL,
-  APPLE_TEAM_ID,
-  BUILD_NUMBER = '1',
-  GOOGLE_MAPS_IOS_API_KEY,
-  GOOGLE_MAPS_ANDROID_API_KEY,
-} = process.env;
+const BUILD_NUMBER = process.env.BUILD_NUMBER ?? '1';
+const GOOGLE_MAPS_IOS_API_KEY = process.env.GOOGLE_MAPS_IOS_API_KEY;
+const GOOGLE_MAPS_ANDROID_API_KEY = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 
 const ENGLISH_IOS_TEXTS = {
   CFBundleDisplayName: 'Gadeuk',
@@ -77,7 +73,7 @@ export const baseConfig: ExpoConfig = {
   ios: {
     bundleIdentifier: BUNDLE_ID,
     buildNumber: BUILD_NUMBER,
-    appleTeamId: APPLE_TEAM_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
     privacyManifests: {
       // The widget reads its content from the app group's UserDefaults.
@@ -141,7 +137,7 @@ export const baseConfig: ExpoConfig = {
     ['react-native-android-widget', ANDROID_WIDGET_OPTIONS],
   ],
   extra: {
-    apiBaseUrl: API_URL,
+    apiBaseUrl: process.env.API_URL,
     hasMapKey: {
       ios: Boolean(GOOGLE_MAPS_IOS_API_KEY),
       android: Boolean(GOOGLE_MAPS_ANDROID_API_KEY),

@@ -28,7 +28,6 @@ export interface WidgetContent {
   headlineStyle: 'code' | 'figure' | 'sentence';
   /** From 0 to 1. */
   progress?: number;
-  detail?: string;
   caption?: string;
   action?: string;
 }
@@ -124,16 +123,17 @@ function buildBenefitsContent(
 
 function buildNearestContent(source: WidgetSource, t: TFunction): WidgetContent | undefined {
   const { nearestStation: station, nearestStationReceivedAt: receivedAt } = source;
-  const price =
-    station && getPayablePrice(station, getPreferredFuelType(source.settings, source.orderSummary));
+  const fuelType = getPreferredFuelType(source.settings, source.orderSummary);
+  const price = station && getPayablePrice(station, fuelType);
   if (!price || !receivedAt) return undefined;
   return {
     tone: 'surface',
     path: `/station/${encodeURIComponent(station.id)}`,
+    title: station.name,
+    badge: t(`common.fuelTypes.${fuelType}`),
     label: t('widget.nearest.label', { meters: station.distanceMeters }),
     headline: t('widget.won', { amount: price }),
     headlineStyle: 'figure',
-    detail: station.name,
     caption: t('widget.nearest.asOf', { receivedAt }),
   };
 }

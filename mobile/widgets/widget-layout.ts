@@ -38,7 +38,7 @@ export interface WidgetLayout {
 
 const HEADLINE_FONT_SIZES = {
   code: { small: 28, medium: 52 },
-  figure: { small: 24, medium: 32 },
+  figure: { small: 24, medium: 34 },
   sentence: { small: 14, medium: 17 },
 };
 const HEADLINE_WEIGHTS = { code: 'display', figure: 'bold', sentence: 'semibold' } as const;
@@ -74,8 +74,13 @@ function buildTextRow(text: string, style: Partial<WidgetTextRow>): WidgetTextRo
   };
 }
 
+/** A small header has the width for a title or for a badge. */
+function isTitleInHeader({ badge }: WidgetContent, size: WidgetSize): boolean {
+  return size === 'medium' || badge === undefined;
+}
+
 function buildRows(content: WidgetContent, size: WidgetSize): WidgetRow[] {
-  const { label, headline, headlineStyle, progress, detail, caption, action } = content;
+  const { title, label, headline, headlineStyle, progress, caption, action } = content;
   const mutedStyle = { color: 'muted', fontSize: size === 'small' ? 12 : 13 } as const;
   // A small widget has the height for a label or for a second line of the headline.
   const isHeadlineWrapped = size === 'small' && headlineStyle === 'sentence';
@@ -91,17 +96,18 @@ function buildRows(content: WidgetContent, size: WidgetSize): WidgetRow[] {
     }),
   );
   if (progress !== undefined) rows.push({ type: 'progress', fraction: progress });
-  if (detail) rows.push(buildTextRow(detail, { weight: 'semibold' }));
+  if (title && !isTitleInHeader(content, size))
+    rows.push(buildTextRow(title, { weight: 'semibold' }));
   if (caption) rows.push(buildTextRow(caption, mutedStyle));
   if (action) rows.push({ type: 'button', text: action });
   return rows;
 }
 
 function buildAccessibilityLabel(content: WidgetContent): string {
-  const { title, badge, label, headline, headlineStyle, detail, caption, action } = content;
+  const { title, badge, label, headline, headlineStyle, caption, action } = content;
   const spokenHeadline =
     headlineStyle === 'code' ? groupDigits(headline.replace(' ', ''), 1) : headline;
-  return [title, label, spokenHeadline, badge, detail, caption, action].filter(Boolean).join(', ');
+  return [title, label, spokenHeadline, badge, caption, action].filter(Boolean).join(', ');
 }
 
 export function buildWidgetLayout(
@@ -109,17 +115,12 @@ export function buildWidgetLayout(
   size: WidgetSize,
   colorScheme: ColorScheme,
 ): WidgetLayout {
-  // A small header has the width for a title or a badge, so the title moves below the headline.
-  const sizedContent =
-    size === 'small' && content.badge
-      ? { ...content, title: undefined, detail: content.title }
-      : content;
   return {
     url: `gadeuk:/${content.path}`,
     accessibilityLabel: buildAccessibilityLabel(content),
     palette: buildPalette(content.tone, colorScheme),
-    title: sizedContent.title,
-    badge: sizedContent.badge,
-    rows: buildRows(sizedContent, size),
+    title: isTitleInHeader(content, size) ? content.title : undefined,
+    badge: content.badge,
+    rows: buildRows(content, size),
   };
 }

@@ -48,7 +48,7 @@ function AppIcons(): ReactNode {
     <View className="flex-1 justify-around">
       <View className="flex-row justify-around">
         <View className={clsx(APP_ICON_CLASS_NAME, 'bg-brand')}>
-          <Logo size={30} />
+          <Logo size={26} />
         </View>
         <AppIcon icon="navigate" />
       </View>

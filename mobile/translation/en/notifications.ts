@@ -15,7 +15,7 @@ export const notifications = {
   },
   event: {
     title: '(광고) {{title}}',
-    body: 'A new Gadeuk event, on until {{lastDate, monthDay}}.',
+    body: 'Runs until {{lastDate, monthDay}}.',
     footer: 'Ad from Gadeuk, {{supportPhone}}. Opt out for free: More > Notifications',
   },
   couponExpiry: {
@@ -43,14 +43,14 @@ export const notifications = {
   },
   permission: {
     requestable: {
-      title: 'Allow notifications on this phone',
+      title: 'Allow notifications',
       message: 'Until then, they appear only in the inbox.',
       action: 'Allow',
     },
     blocked: {
-      title: 'Your phone blocks our notifications',
-      message: 'Turn them on for Gadeuk in Settings to get reminders.',
-      action: 'Open Settings',
+      title: 'Off on this phone',
+      message: 'Allow notifications for Gadeuk.',
+      action: 'Settings',
     },
     reminderTitle: 'Get a reminder',
     reminderMessage: "We'll notify you 5 minutes before this code expires.",

@@ -6,7 +6,7 @@ export const widget = {
   choices: {
     code: { title: 'Reservation code', subtitle: 'Your code, or a shortcut to your usual fill' },
     benefits: { title: 'Benefits', subtitle: 'Card benefit left, coupons and points' },
-    nearest: { title: 'Nearest station', subtitle: 'Your price near where you last used Gadeuk' },
+    nearest: { title: 'Nearest station', subtitle: 'Your price, near your last location' },
   },
   privacyNote:
     'Anyone who sees your home screen can read the code. It disappears when it expires or your fill ends.',

@@ -79,7 +79,7 @@ export const EXPECTED_MEDIUM_WIDGETS = [
   },
   {
     name: 'nearest',
-    texts: ['Nearest · 450 m', '₩1,460', 'Yeoksam Self', 'As of 8 Jan 09:29'],
+    texts: ['Yeoksam Self', 'Gasoline', 'Nearest · 450 m', '₩1,460', 'As of 8 Jan 09:29'],
     url: 'gadeuk://station/yeoksam-self',
   },
   {

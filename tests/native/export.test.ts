@@ -1,0 +1,64 @@
+import { readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { OUTPUT_DIRECTORY, runPackageScript } from './support/expo-cli';
+
+const EXPORT_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'export');
+
+function readExportedJson(relativePath: string) {
+  return JSON.parse(readFileSync(path.join(EXPORT_DIRECTORY, relativePath), 'utf8'));
+}
+
+function getBundlePath(platform: string): string {
+  return readExportedJson('metadata.json').fileMetadata[platform].bundle;
+}
+
+/** Paths start at the repository's root, such as `/mobile/index.tsx`. */
+function findModulePaths(platform: string, pattern: RegExp): string[] {
+  const { sources } = readExportedJson(`${getBundlePath(platform)}.map`);
+  return sources.filter((modulePath: string) => pattern.test(modulePath));
+}
+
+beforeAll(async () => {
+  await runPackageScript('expo/bin/cli', [
+    'export',
+    '--source-maps',
+    '--dump-assetmap',
+    '--max-workers=2',
+    `--output-dir=${EXPORT_DIRECTORY}`,
+  ]);
+});
+
+describe.each([
+  { platform: 'ios', widgetView: '/mobile/widgets/IosWidget.tsx' },
+  { platform: 'android', widgetView: '/mobile/widgets/AndroidWidget.tsx' },
+])('the $platform bundle', ({ platform, widgetView }) => {
+  it('is under 8 MB of Hermes bytecode', () => {
+    const bundlePath = getBundlePath(platform);
+
+    expect(path.extname(bundlePath)).toBe('.hbc');
+    expect(statSync(path.join(EXPORT_DIRECTORY, bundlePath)).size).toBeLessThan(8_000_000);
+  });
+
+  it('has no module of dev/ or of a test', () => {
+    expect(findModulePaths(platform, /^\/(dev|tests)\/|__tests__|expo-dev-/)).toEqual([]);
+  });
+
+  it("has only its own platform's widget view", () => {
+    expect(findModulePaths(platform, /^\/mobile\/widgets\/\w+Widget\.tsx$/)).toEqual([widgetView]);
+  });
+});
+
+it('bundles only the four fonts and Ionicons', () => {
+  const fontNames = Object.values(readExportedJson('assetmap.json'))
+    .filter(({ type }) => type === 'ttf' || type === 'otf')
+    .map(({ name }) => name);
+
+  expect(fontNames.toSorted()).toEqual([
+    'Ionicons',
+    'Poppins_700Bold',
+    'Pretendard-Bold',
+    'Pretendard-Regular',
+    'Pretendard-SemiBold',
+  ]);
+});
