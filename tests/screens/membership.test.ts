@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import {
   buildWrongCredentials,
   issueGoldCard,
@@ -29,7 +29,7 @@ async function listCards(user) {
   return (await user.api.get('/cards')).body.items;
 }
 
-describe('card detail', () => {
+describe('cards', () => {
   async function openCard(columns = {}) {
     const user = await backend.createTestUser(server);
     await backend.createTestMembershipCard(server, user.id, columns);
@@ -53,6 +53,19 @@ describe('card detail', () => {
     await pullToRefresh();
 
     expect(await screen.findByText("You've used this card's whole benefit")).toBeOnTheScreen();
+  });
+
+  it('lowers the remaining benefit when an order completes', async () => {
+    const { user, station } = await backend.createUserAndStation(server);
+    await backend.createTestMembershipCard(server, user.id);
+    const order = await backend.createTestOrder(user, station);
+    const phone = await createTestPhone(user);
+    await renderApp(phone, '/membership');
+    await waitFor(() => expect(phone.requestLog).toContain(`GET /orders/${order.id}`));
+
+    await backend.completeTestOrder(station, order, { litres: 30 });
+
+    expect(await screen.findByText('₩98,200')).toBeOnTheScreen();
   });
 
   it('hides the barcode of an expired card', async () => {

@@ -30,7 +30,7 @@ export function MembershipCardFace({ card, onPress }: MembershipCardFaceProps): 
     <CardFace
       palette={isExpired ? CARD_PALETTES.expired : getTierPalette(tier)}
       tier={tier}
-      caption={t(status === 'usedUp' ? 'membership.face.usedUp' : 'membership.face.benefitLeft')}
+      caption={t(`membership.face.captions.${status}`)}
       figure={isExpired ? t('membership.face.expired') : formatWon(amount, language)}
       leftDetail={`•••• ${lastDigits}`}
       rightDetail={t(isExpired ? 'membership.face.ended' : 'membership.face.until', { date })}

@@ -19,8 +19,7 @@ export const membership = {
       'A membership card takes money off every litre, automatically. Buy one, or register a card you already have.',
   },
   face: {
-    benefitLeft: 'Benefit left',
-    usedUp: 'Benefit used up',
+    captions: { active: 'Benefit left', usedUp: 'Benefit used up', expired: 'No longer valid' },
     expired: 'Expired',
     until: 'Until {{date, date}}',
     ended: 'Ended {{date, date}}',
@@ -38,7 +37,7 @@ export const membership = {
     used: 'Used',
     remaining: 'Remaining',
     unused: 'Expired unused',
-    number: 'Card number',
+    number: 'Number',
     hint: 'Applied for you when you pay in the app. At the till, show the barcode.',
     usedUp: {
       title: "You've used this card's whole benefit",
@@ -63,7 +62,7 @@ export const membership = {
     discountMessage: 'Until you have saved {{amount, won}}',
     washTitle_one: '{{count}} free car wash',
     washTitle_other: '{{count}} free car washes',
-    washMessage: 'The coupons arrive with the card',
+    washMessage: 'Yours as soon as you buy',
     validityTitle_one: 'Valid for {{count}} month',
     validityTitle_other: 'Valid for {{count}} months',
     validityMessage: 'One payment, no renewal',

@@ -21,8 +21,7 @@ export const membership: KoreanTranslation['membership'] = {
       '멤버십 카드가 있으면 주유할 때마다 자동으로 할인돼요. 새로 구매하거나 가진 카드를 등록해 보세요.',
   },
   face: {
-    benefitLeft: '남은 혜택',
-    usedUp: '혜택 모두 사용',
+    captions: { active: '남은 혜택', usedUp: '혜택 모두 사용', expired: '사용할 수 없는 카드' },
     expired: '기간 만료',
     until: '{{date, date}}까지',
     ended: '{{date, date}} 종료',
