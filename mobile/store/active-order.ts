@@ -1,9 +1,14 @@
-import { type FuelOrder, isActiveOrderStatus } from '@gadeuk/contracts/orders';
+import { type FuelOrder, isActiveOrderStatus, type OrderSummary } from '@gadeuk/contracts/orders';
 import { offlineCacheChanged } from './offline-cache';
 import type { AppThunk, RootState } from './root-reducer';
 import { getServerTime } from './server-time';
 
 const RECENT_COMPLETION_MS = 10 * 60 * 1000;
+const EMPTY_SUMMARY: OrderSummary = {
+  activeOrder: null,
+  lastCompletedOrder: null,
+  monthlyTotals: [],
+};
 
 export function selectActiveOrder(state: RootState): FuelOrder | null {
   return state.offlineCache.orderSummary?.activeOrder ?? null;
@@ -12,8 +17,7 @@ export function selectActiveOrder(state: RootState): FuelOrder | null {
 /** Writes `order` into the cached summary, which Home, the widget and notifications read. */
 export function cacheOrder(order: FuelOrder): AppThunk {
   return (dispatch, getState) => {
-    const summary = getState().offlineCache.orderSummary;
-    if (!summary) return;
+    const summary = getState().offlineCache.orderSummary ?? EMPTY_SUMMARY;
     const orderSummary = {
       ...summary,
       activeOrder: isActiveOrderStatus(order.status) ? order : null,

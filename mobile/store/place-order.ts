@@ -50,7 +50,6 @@ function refuseOrder(refusal: OrderRefusal, retryableOrder?: PendingOrder): AppT
   return (dispatch) => {
     dispatch(attemptEnded({ refusal, retryableOrder }));
     dispatch(offlineCacheChanged({ pendingOrder: undefined }));
-    dispatch(api.util.invalidateTags(['Orders', 'Discounts', 'PaymentMethods']));
   };
 }
 
@@ -74,8 +73,12 @@ function sendOrder(pendingOrder: PendingOrder): AppThunk<Promise<void>> {
     // The session has ended, which has reset the attempt.
     if (error.code === 'unauthenticated') return;
     if (UNKNOWN_OUTCOME_CODES.includes(error.code)) dispatch(responseLost());
-    else
-      dispatch(refuseOrder(error, REPLAYED_CODES.includes(error.code) ? undefined : pendingOrder));
+    else if (REPLAYED_CODES.includes(error.code)) dispatch(refuseOrder(error));
+    else {
+      dispatch(refuseOrder(error, pendingOrder));
+      // Any other refusal means that the form was built from outdated responses.
+      dispatch(api.util.invalidateTags(['Orders', 'Discounts', 'PaymentMethods']));
+    }
   };
 }
 

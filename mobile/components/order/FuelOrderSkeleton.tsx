@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { ScreenScrollView } from '@/components/ui/Screen';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 
@@ -32,6 +33,7 @@ export function DiscountCardPlaceholder(): ReactNode {
 export function FuelOrderSkeleton(): ReactNode {
   return (
     <ScreenScrollView>
+      <ConnectionBanner />
       <Skeleton>
         <StationRowPlaceholder />
         <View className="flex-row gap-1.5">

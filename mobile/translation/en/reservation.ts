@@ -16,7 +16,7 @@ export const reservation = {
   },
   instructions: {
     self: {
-      first: 'Tap App payment on the pump',
+      first: 'Tap “App payment” on the pump',
       second: 'Enter the number',
       third: 'Fill up. Your receipt appears here',
     },

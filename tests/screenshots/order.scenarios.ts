@@ -1,0 +1,102 @@
+import type { Page } from '@playwright/test';
+import { test } from '../e2e/support/preview-test';
+import { captureStateWithText } from './support/capture-state-with-text';
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+function selectOption(page: Page, name: string | RegExp) {
+  return page.getByRole('radio', { name, exact: true }).click();
+}
+
+/** Answers the next `POST /orders` with a problem that the seed has no user for. */
+function refuseNextOrder(page: Page, status: number, fields: object) {
+  const json = { type: 'about:blank', title: '', detail: '', status, ...fields };
+  return page.route('**/orders', (route) => route.fulfill({ status, json }), { times: 1 });
+}
+
+test('repeat order', async ({ page, phone, server }) => {
+  const user = await server.signInUser('regular');
+  await user.api.patch('/settings', { redeemsPoints: null });
+  await phone.openApp('/', { user });
+  await captureStateWithText(page, /about ₩[\d,]+ off/, 'order-home-usual');
+  await pressButton(page, 'Pay for fuel');
+  await captureStateWithText(page, 'Use your 1,000 points?', 'order-points-question');
+  await pressButton(page, 'Use points');
+  await captureStateWithText(page, '−₩1,000', 'order-won');
+  await pressButton(page, 'Change points');
+  await selectOption(page, /Use some/);
+  await captureStateWithText(page, 'Done', 'order-points-sheet');
+  await pressButton(page, 'Done');
+  await selectOption(page, 'Litres');
+  await page.getByLabel('Amount in litres').fill('32.5');
+  await captureStateWithText(page, /About ₩53,625/, 'order-litres');
+  await selectOption(page, 'Full tank');
+  await captureStateWithText(page, /₩150,000 hold/, 'order-full-tank');
+  await selectOption(page, 'Won');
+  await page.getByLabel('Amount in won').fill('1000000');
+  await captureStateWithText(page, /in steps of/, 'order-out-of-range');
+  await selectOption(page, '50,000');
+  await pressButton(page, /coupons not used/);
+  await captureStateWithText(page, 'You keep these', 'order-unused-coupons');
+});
+
+test('stations and confirmations', async ({ page, phone, server }) => {
+  await phone.openApp('/order?stationId=attended', {
+    user: await server.signInUser('regular'),
+    configureFakes: (fakes) => (fakes.location.position = { lat: 35.1796, lng: 129.0756 }),
+  });
+  await selectOption(page, 'Diesel');
+  await pressButton(page, 'Reserve & pay');
+  await captureStateWithText(page, 'Switch to Gasoline', 'order-wrong-fuel');
+  await pressButton(page, 'Yes, Diesel');
+  await captureStateWithText(page, 'Reserve anyway', 'order-distant-station');
+  await pressButton(page, 'Choose another');
+  await captureStateWithText(page, 'Choose a station', 'order-station-picker');
+  await phone.openApp('/order?stationId=lpg-only');
+  await captureStateWithText(page, "doesn't sell Gasoline", 'order-fuel-not-sold');
+});
+
+test('first order', async ({ page, phone, server }) => {
+  await page.route('**/stations?*', () => {});
+  await phone.openApp('/order', { user: await server.signInUser('basic') });
+  await captureStateWithText(page, 'Pay for fuel', 'order-loading');
+  await page.unroute('**/stations?*');
+  await page.reload();
+  await captureStateWithText(page, 'Choose your fuel', 'order-first');
+  await selectOption(page, 'Gasoline');
+  await captureStateWithText(page, 'Full members save', 'order-no-payment-method');
+});
+
+test('refusals', async ({ page, phone, server }) => {
+  await phone.openApp('/order', { user: await server.signInUser('declined') });
+  await selectOption(page, 'Gasoline');
+  await pressButton(page, 'Reserve & pay');
+  await captureStateWithText(page, 'Change the amount', 'order-declined');
+  await refuseNextOrder(page, 504, { code: 'payment_timeout' });
+  await pressButton(page, /^Pay with/);
+  await captureStateWithText(page, "didn't answer", 'order-timeout');
+  await refuseNextOrder(page, 409, { code: 'quote_changed' });
+  await pressButton(page, 'Try again');
+  await captureStateWithText(page, 'See the new price', 'order-price-changed');
+  await pressButton(page, 'See the new price');
+  await page.route('**/orders', () => {});
+  await pressButton(page, 'Reserve & pay');
+  await captureStateWithText(page, 'Reserving your fuel', 'order-paying');
+});
+
+test('another reservation, then offline', async ({ page, phone, server }) => {
+  const user = await server.signInUser('full');
+  await user.api.post('/orders', {
+    stationId: 'yeoksam-self',
+    fuelType: 'gasoline',
+    requestedAmount: 50_000,
+  });
+  await phone.openApp('/order', { user });
+  await pressButton(page, 'Reserve & pay');
+  await captureStateWithText(page, 'View reservation', 'order-another-reservation');
+  await page.mouse.click(195, 150);
+  await phone.changeFakes((fakes) => fakes.connectivity.setIsOnline(false));
+  await captureStateWithText(page, "You're offline", 'order-offline');
+});
