@@ -36,6 +36,15 @@ test('map with pins, list and filters', async ({ page, phone, server }) => {
   await pressButton(page, 'Show stations');
   await expect(page.getByText('No stations match')).toBeVisible();
   await captureState(page, 'map-no-stations');
+
+  await pressButton(page, 'Change filters');
+  await pressButton(page, 'Reset');
+  await pressButton(page, 'Show stations');
+  await page.getByTestId('loaded-map').hover({ position: { x: 120, y: 260 } });
+  await page.mouse.wheel(0, 1_100);
+  await pressButton(page, 'Search this area');
+  await expect(page.getByText('Nearest to the map centre')).toBeVisible();
+  await captureState(page, 'map-zoomed-out');
 });
 
 test('place search with location denied', async ({ page, phone, server }) => {

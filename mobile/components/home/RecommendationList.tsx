@@ -6,7 +6,8 @@ import { StationCard, type StationReason } from '@/components/station/StationCar
 import { StationMessageCard } from '@/components/station/StationMessageCard';
 import { openStationDetail } from '@/utils/station-navigation';
 
-export const SHOWN_STATION_COUNT = 3;
+/** Leaves room for the events banner on the first screen. */
+export const SHOWN_STATION_COUNT = 2;
 
 function describeReason(reason: RecommendationReason, t: TFunction): StationReason {
   switch (reason.type) {

@@ -49,11 +49,20 @@ export function RecommendationsSection(): ReactNode {
           title={t(`home.stations.${recommendations?.mode ?? 'pending'}`)}
           trailing={<MapLink />}
         />
-        {areaName !== undefined && (
-          <Text size="caption" color="textMuted">
-            {isAreaPending ? t('map.locating') : t('map.distancesFrom', { areaName })}
-          </Text>
-        )}
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          {areaName !== undefined && (
+            <Text size="caption" color="textMuted">
+              {isAreaPending ? t('map.locating') : t('map.distancesFrom', { areaName })}
+            </Text>
+          )}
+          {recommendations?.mode === 'nearest' && (
+            <Text size="caption" color="textMuted">
+              {t('home.stations.fuelPrices', {
+                fuel: t(`common.fuelTypes.${recommendations.fuelType}`),
+              })}
+            </Text>
+          )}
+        </View>
       </View>
       <LocationPrompt />
       {recommendations && <RecommendationList {...recommendations} />}

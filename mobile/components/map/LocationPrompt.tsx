@@ -33,9 +33,9 @@ export function LocationPrompt(): ReactNode {
     );
   }
   return (
-    <View className="gap-2 rounded-2xl bg-tint py-3 pl-4 pr-3">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1 items-start">
+    <View className="gap-2 rounded-2xl bg-tint px-4 py-3">
+      <View className="flex-row flex-wrap items-center gap-3">
+        <View className="shrink grow-[4] items-start">
           <Text weight="semibold">{t('map.location.consentTitle')}</Text>
           <LinkButton
             label={t('map.location.terms')}
@@ -47,7 +47,7 @@ export function LocationPrompt(): ReactNode {
           label={t('map.location.agree')}
           isLoading={isSavingConsent}
           onPress={requestPermission}
-          className="max-w-[50%]"
+          className="grow"
         />
       </View>
       {consentError !== undefined && <FieldError message={t(getErrorMessageKey(consentError))} />}

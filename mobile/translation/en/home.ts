@@ -2,14 +2,15 @@ export const home = {
   savedThisMonth: 'Saved this month',
   offlineMessage: 'Your code and cards still work. Paying needs a connection.',
   memberPrompt: {
-    title: 'Get member-only prices',
-    message: 'Verify your phone once and save on every litre.',
+    title: 'Get member prices',
+    message: 'It takes one text message.',
     action: 'Verify',
   },
   stations: {
     pending: 'Stations',
     nearest: 'Nearest stations',
     personalized: 'Recommended for you',
+    fuelPrices: '{{fuel}}, per litre',
     map: 'Map',
     mapLabel: 'See stations on the map',
     emptyTitle: 'No stations to show yet',

@@ -13,7 +13,7 @@ export const station = {
   },
   age: {
     now: 'just now',
-    minutes: '{{count}} min ago',
+    minutes: '{{count}}\u00a0min ago',
     hours_one: '{{count}} hour ago',
     hours_other: '{{count}} hours ago',
     days_one: '{{count}} day ago',

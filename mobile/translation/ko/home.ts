@@ -4,14 +4,15 @@ export const home: KoreanTranslation['home'] = {
   savedThisMonth: '이번 달 아낀 금액',
   offlineMessage: '예약번호와 카드는 그대로 쓸 수 있어요. 결제는 연결된 뒤에 할 수 있어요.',
   memberPrompt: {
-    title: '정회원 전용 할인을 받아 보세요',
-    message: '휴대폰 인증 한 번이면 리터마다 할인돼요.',
+    title: '정회원 할인 받기',
+    message: '휴대폰 인증 한 번이면 돼요.',
     action: '인증하기',
   },
   stations: {
     pending: '주유소',
     nearest: '가까운 주유소',
     personalized: '추천 주유소',
+    fuelPrices: '{{fuel}} 리터당 가격',
     map: '지도',
     mapLabel: '지도에서 주유소 보기',
     emptyTitle: '아직 보여 드릴 주유소가 없어요',

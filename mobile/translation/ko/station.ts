@@ -20,7 +20,7 @@ export const station: KoreanTranslation['station'] = {
     days_other: '{{count}}일 전',
   },
   prices: {
-    caption: '리터당 · {{age}} 업데이트',
+    caption: '리터당 · {{age}} 기준',
     pump: '판매가',
     yours: '내 가격',
     notSold: '판매 안 함',
