@@ -3,5 +3,8 @@ import browserTestConfig from '../e2e/playwright.config';
 
 export default defineConfig(browserTestConfig, {
   testMatch: '*.scenarios.ts',
-  use: { contextOptions: { reducedMotion: 'reduce' } },
+  use: {
+    deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
+    contextOptions: { reducedMotion: 'reduce' },
+  },
 });

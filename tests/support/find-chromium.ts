@@ -1,6 +1,6 @@
 import which from 'which';
 
-const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const COMMAND_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 /** Keeps Chromium from contacting any host but the ones under test. */
 export const CHROMIUM_ARGUMENTS = [

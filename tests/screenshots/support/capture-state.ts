@@ -46,7 +46,8 @@ async function writeContactSheet(page: Page, images: Buffer[], filePath: string)
     .browser()!
     .newPage({ viewport: { width: 1620, height: 1573 }, deviceScaleFactor: 1 });
   const imageTags = images.map(
-    (image) => `<img style="zoom: 0.5" src="data:image/png;base64,${image.toString('base64')}">`,
+    (image, index) =>
+      `<img width="${VARIANTS[index].viewport.width}" src="data:image/png;base64,${image.toString('base64')}">`,
   );
   await sheetPage.setContent(
     `<body style="display: grid; grid-template-columns: repeat(4, 390px); justify-items: center;
