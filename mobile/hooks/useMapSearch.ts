@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { stationsApi } from '@/store/endpoints/stations';
 import { useAppSelector } from '@/store/hooks';
 import type { QueryResult } from '@/store/query-result';
+import { isLocationOff } from '@/utils/location';
 import type { MapCamera } from '@/utils/map-geometry';
 import {
   buildFallbackArea,
@@ -14,10 +15,13 @@ import {
   type SearchArea,
   type StationFilters,
 } from '@/utils/search-area';
+import { useMapLayout } from './useMapLayout';
 import type { UserLocation } from './useUserLocation';
 
 export interface MapSearch {
   area: SearchArea;
+  /** The label of `area`. Undefined for the device position. */
+  areaName: string | undefined;
   stationsQuery: QueryResult<NearbyStation[]> & { isFetching: boolean };
   /** Where the camera belongs. Undefined after the user's gesture. */
   targetCamera: MapCamera | undefined;
@@ -41,16 +45,15 @@ interface Selection {
   camera: MapCamera | 'area' | 'released';
 }
 
-function useLocationArea({ coordinates, areaName, permission }: UserLocation): SearchArea {
-  const { t } = useTranslation();
+function useLocationArea({ coordinates, source, placeName, permission }: UserLocation): SearchArea {
   const lastPlace = useAppSelector((state) => state.offlineCache.recentPlaces[0]);
-  const isLocationOff = permission !== undefined && permission !== 'granted';
-  if (isLocationOff) return buildFallbackArea(lastPlace, t('map.areas.default'));
-  return { ...coordinates, zoom: DEFAULT_ZOOM, name: areaName };
+  if (isLocationOff(permission)) return buildFallbackArea(lastPlace);
+  return { ...coordinates, zoom: DEFAULT_ZOOM, source, placeName };
 }
 
 export function useMapSearch(location: UserLocation, filters: StationFilters): MapSearch {
   const { t } = useTranslation();
+  const { size } = useMapLayout();
   const locationArea = useLocationArea(location);
   const [selection, setSelection] = useState<Selection>();
   const { area, camera }: Selection = selection ?? { area: locationArea, camera: 'area' };
@@ -59,7 +62,7 @@ export function useMapSearch(location: UserLocation, filters: StationFilters): M
   );
 
   const { lat, lng } = area;
-  const zoom = calculateFittedZoom(area, data?.[0]?.distanceMeters);
+  const zoom = calculateFittedZoom(area, size, data?.[0]?.distanceMeters);
   const areaCamera = useMemo(() => ({ lat, lng, zoom }), [lat, lng, zoom]);
 
   function getTargetCamera(): MapCamera | undefined {
@@ -67,10 +70,15 @@ export function useMapSearch(location: UserLocation, filters: StationFilters): M
     return camera === 'area' ? areaCamera : camera;
   }
 
+  function getAreaName(): string | undefined {
+    const source = isPreviousPosition(area, locationArea) ? 'lastKnown' : area.source;
+    if (source === 'device' || source === 'place') return area.placeName;
+    return area.placeName ?? t(`map.areas.${source}`);
+  }
+
   return {
-    area: isPreviousPosition(area, locationArea)
-      ? { ...area, name: t('map.areas.lastKnown') }
-      : area,
+    area,
+    areaName: getAreaName(),
     // The previous search's stations stay while the next one loads, but not after it fails.
     stationsQuery: { data: error ? currentData : data, error, isFetching, refetch },
     targetCamera: getTargetCamera(),
@@ -78,7 +86,7 @@ export function useMapSearch(location: UserLocation, filters: StationFilters): M
     showArea: (nextArea) => setSelection({ area: nextArea, camera: 'area' }),
     followLocation: () => setSelection(undefined),
     searchAtCamera: (center) =>
-      setSelection({ area: { ...center, name: t('map.areas.mapCenter') }, camera: 'released' }),
+      setSelection({ area: { ...center, source: 'mapCenter' }, camera: 'released' }),
     moveCamera: (nextCamera) => setSelection({ area, camera: nextCamera }),
     releaseCamera: () => setSelection({ area, camera: 'released' }),
   };

@@ -12,6 +12,8 @@ export interface UserLocation {
   source: LocationSource;
   /** The label of a fallback area. Undefined when `source` is `device`. */
   areaName?: string;
+  /** Present when the fallback area is a searched place. */
+  placeName?: string;
   /** Whether a better position may still arrive. */
   isLocating: boolean;
   permission: LocationPermission | undefined;
@@ -39,6 +41,7 @@ export function useUserLocation(): UserLocation {
     coordinates,
     source,
     areaName: source === 'device' ? undefined : (name ?? t(`map.areas.${source}`)),
+    placeName: name,
     isLocating: permission === undefined || currentQuery.isFetching,
     permission,
     requestPermission,

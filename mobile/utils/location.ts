@@ -1,4 +1,5 @@
 import { type Coordinates, SEOUL_CITY_HALL } from '@gadeuk/contracts/coordinates';
+import type { LocationPermission } from '@/services/location';
 
 export type LocationSource = 'device' | 'lastKnown' | 'default';
 
@@ -25,4 +26,9 @@ export function resolveLocation({
   return fallback
     ? { ...fallback, source: 'lastKnown' }
     : { ...SEOUL_CITY_HALL, source: 'default' };
+}
+
+/** False while `permission` is still loading. */
+export function isLocationOff(permission: LocationPermission | undefined): boolean {
+  return permission !== undefined && permission !== 'granted';
 }

@@ -8,6 +8,7 @@ import {
   isInBounds,
   type MapCamera,
   MAX_ZOOM,
+  projectOffset,
   type Size,
   TILE_SIZE,
 } from './map-geometry';
@@ -74,13 +75,21 @@ function clusterStations(
   });
 }
 
-/** The nearest station and the lowest price in view are never hidden in a cluster. */
+function arePinsOverlapping(first: Coordinates, second: Coordinates, zoom: number): boolean {
+  const { x, y } = projectOffset({ ...first, zoom }, second);
+  return Math.hypot(x, y) < CLUSTER_RADIUS_POINTS;
+}
+
+/** The lowest price in view is never clustered. Nor is the nearest station, unless the two overlap. */
 export function buildMapPins({ stations, fuelType, camera, size, now }: PinInput): MapPin[] {
   const pricedStations = stations.filter((station) => getPayablePrice(station, fuelType));
   const visibleBounds = calculateBounds(camera, size);
   const visibleStations = pricedStations.filter((station) => isInBounds(station, visibleBounds));
   const lowestStation = findLowestPriceStation(visibleStations, fuelType, now);
-  const nearestStation = pricedStations[0];
+  const [firstStation] = pricedStations;
+  const isFirstCovered =
+    firstStation && lowestStation && arePinsOverlapping(firstStation, lowestStation, camera.zoom);
+  const nearestStation = isFirstCovered ? undefined : firstStation;
 
   function isHighlighted(station: Station): boolean {
     return station === lowestStation || station === nearestStation;

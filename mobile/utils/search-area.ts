@@ -7,6 +7,7 @@ import type { FuelType } from '@gadeuk/contracts/fuel';
 import type { Place, PlaceKind } from '@gadeuk/contracts/places';
 import { type Brand, MAX_STATION_LIMIT } from '@gadeuk/contracts/stations';
 import type { StationSearch } from '@/store/endpoints/stations';
+import type { LocationSource } from './location';
 import {
   type Bounds,
   calculateZoom,
@@ -14,6 +15,7 @@ import {
   type MapCamera,
   MIN_ZOOM,
   projectOffset,
+  type Size,
 } from './map-geometry';
 
 export const DEFAULT_ZOOM = 14;
@@ -24,16 +26,16 @@ const CLOSE_STATION_LIMIT = 100;
 const MIN_LISTED_STATION_COUNT = 10;
 const MIN_MOVE_POINTS = 80;
 const MAX_POSITION_ERROR_METERS = 100;
-const MAX_NEAREST_PIN_OFFSET_POINTS = 110;
+/** Of the visible map's shorter side. */
+const MAX_NEAREST_PIN_OFFSET_FRACTION = 0.3;
 /** At Korea's latitudes. */
 const METERS_PER_LONGITUDE_DEGREE = 89_000;
 
 /** Where the map searches for stations. Distances are measured from its centre. */
 export interface SearchArea extends MapCamera {
-  /** Undefined for the device position. */
-  name?: string;
-  /** Whether the centre is a searched place, which the map marks. */
-  isPlace?: boolean;
+  source: LocationSource | 'mapCenter' | 'place';
+  /** Present when the centre is a searched place. */
+  placeName?: string;
 }
 
 export interface StationFilters {
@@ -45,19 +47,19 @@ export interface StationFilters {
 }
 
 export function buildPlaceArea({ lat, lng, name, kind }: Place): SearchArea {
-  return { lat, lng, name, zoom: PLACE_ZOOMS[kind] ?? DEFAULT_ZOOM, isPlace: true };
+  return { lat, lng, zoom: PLACE_ZOOMS[kind] ?? DEFAULT_ZOOM, source: 'place', placeName: name };
 }
 
-/** The map's area without a device position. `defaultName` is the label of Seoul City Hall. */
-export function buildFallbackArea(lastPlace: Place | undefined, defaultName: string): SearchArea {
+/** The map's area without a device position. */
+export function buildFallbackArea(lastPlace: Place | undefined): SearchArea {
   if (lastPlace) return buildPlaceArea(lastPlace);
-  return { ...SEOUL_CITY_HALL, zoom: DEFAULT_ZOOM, name: defaultName };
+  return { ...SEOUL_CITY_HALL, zoom: DEFAULT_ZOOM, source: 'default' };
 }
 
 /** Whether `area` is a device position that the user has left since. */
 export function isPreviousPosition(area: SearchArea, position: Coordinates): boolean {
   return (
-    area.name === undefined && calculateDistanceMeters(area, position) > MAX_POSITION_ERROR_METERS
+    area.source === 'device' && calculateDistanceMeters(area, position) > MAX_POSITION_ERROR_METERS
   );
 }
 
@@ -78,14 +80,19 @@ export function buildStationSearch(area: SearchArea, filters: StationFilters): S
 }
 
 /** The area's zoom, reduced where stations are sparse so that the nearest one is in view. */
-export function calculateFittedZoom(area: SearchArea, nearestDistanceMeters = 0): number {
+export function calculateFittedZoom(
+  area: MapCamera,
+  size: Size,
+  nearestDistanceMeters = 0,
+): number {
   const longitudeSpan = nearestDistanceMeters / METERS_PER_LONGITUDE_DEGREE;
-  const fittedZoom = calculateZoom(longitudeSpan, MAX_NEAREST_PIN_OFFSET_POINTS);
+  const maxOffset = MAX_NEAREST_PIN_OFFSET_FRACTION * Math.min(size.width, size.height);
+  const fittedZoom = calculateZoom(longitudeSpan, maxOffset);
   return Math.max(MIN_ZOOM, Math.min(area.zoom, fittedZoom));
 }
 
 /** Whether a search at `camera` would give other stations than the search of `area`. */
-export function hasLeftSearchArea(camera: MapCamera, area: SearchArea): boolean {
+export function hasLeftSearchArea(camera: MapCamera, area: MapCamera): boolean {
   const { x, y } = projectOffset(camera, area);
   const hasZoomedOut = getStationLimit(camera.zoom) > getStationLimit(area.zoom);
   return Math.hypot(x, y) >= MIN_MOVE_POINTS || hasZoomedOut;

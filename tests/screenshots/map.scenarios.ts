@@ -40,8 +40,9 @@ test('map with pins, list and filters', async ({ page, phone, server }) => {
   await pressButton(page, 'Change filters');
   await pressButton(page, 'Reset');
   await pressButton(page, 'Show stations');
-  await page.getByTestId('loaded-map').hover({ position: { x: 120, y: 260 } });
+  await page.getByTestId('loaded-map').hover({ position: { x: 195, y: 400 } });
   await page.mouse.wheel(0, 1_100);
+  await expect(page.getByText('List · 100')).toBeVisible();
   await pressButton(page, 'Search this area');
   await expect(page.getByText('Nearest to the map centre')).toBeVisible();
   await captureState(page, 'map-zoomed-out');

@@ -9,6 +9,7 @@ import { LinkButton } from '@/components/ui/LinkButton';
 import { Text } from '@/components/ui/Text';
 import { useLocationPermission } from '@/hooks/useLocationPermission';
 import { getErrorMessageKey } from '@/store/api-error';
+import { isLocationOff } from '@/utils/location';
 
 /** Asks for the location consent and permission. Renders nothing once both are given. */
 export function LocationPrompt(): ReactNode {
@@ -16,7 +17,7 @@ export function LocationPrompt(): ReactNode {
   const { permission, hasConsent, requestPermission, isSavingConsent, consentError } =
     useLocationPermission();
 
-  if (permission === undefined || permission === 'granted') return null;
+  if (!isLocationOff(permission)) return null;
   if (hasConsent) {
     const isBlocked = permission === 'blocked';
     return (

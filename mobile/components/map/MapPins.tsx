@@ -51,10 +51,10 @@ export function CountPin({ stationCount }: { stationCount: number }): ReactNode 
   return (
     <View className="p-1.5">
       <View
-        className="items-center justify-center rounded-full border-2 border-surface bg-brandSoft"
+        className="items-center justify-center rounded-full border-2 border-surface bg-brand"
         style={{ width: diameter, height: diameter, boxShadow: `0 1px 4px 1px ${colors.shadow}` }}
       >
-        <Text size="caption" weight="bold" allowFontScaling={false}>
+        <Text size="caption" weight="bold" color="onBrand" allowFontScaling={false}>
           {stationCount}
         </Text>
       </View>

@@ -59,7 +59,7 @@ export function MapScreen(): ReactNode {
 
   const toolbar = (
     <MapToolbar
-      placeName={area.isPlace ? area.name : undefined}
+      placeName={area.placeName}
       filters={filters}
       onChangeFilters={updateFilters}
       onOpenFilters={openFilters}
@@ -92,7 +92,7 @@ export function MapScreen(): ReactNode {
           <StationList
             query={{ ...stationsQuery, data: listedStations }}
             fuelType={fuelType}
-            areaName={area.name}
+            areaName={search.areaName}
             banner={
               hasMapFailed && (
                 <MapFailureBanner onRetry={status === 'timedOut' ? retryMap : undefined} />

@@ -15,7 +15,7 @@ interface NearestResultProps {
 
 /** The card at the bottom of the map. */
 export function NearestResult({
-  search: { area, stationsQuery },
+  search: { areaName, stationsQuery },
   fuelType,
   onOpenFilters,
 }: NearestResultProps): ReactNode {
@@ -35,7 +35,7 @@ export function NearestResult({
       />
     );
   }
-  const text = area.name ? t('map.nearestToArea', { areaName: area.name }) : t('map.nearestToUser');
+  const text = areaName ? t('map.nearestToArea', { areaName }) : t('map.nearestToUser');
   return (
     <StationCard
       station={station}

@@ -53,7 +53,7 @@ export function StationMap({
       ? buildStationMarker(pin, fuelType, t)
       : buildClusterMarker(pin, search.moveCamera, t),
   );
-  if (area.isPlace) markers.push(buildPlaceMarker(area));
+  if (area.placeName) markers.push(buildPlaceMarker(area, area.placeName));
 
   return (
     <Surface

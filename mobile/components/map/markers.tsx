@@ -1,10 +1,10 @@
+import type { Coordinates } from '@gadeuk/contracts/coordinates';
 import type { FuelType } from '@gadeuk/contracts/fuel';
 import type { TFunction } from 'i18next';
 import type { MapMarker } from '@/services/map';
 import { formatNumber } from '@/utils/format';
 import type { MapCamera } from '@/utils/map-geometry';
 import type { ClusterPin, StationPin } from '@/utils/map-pins';
-import type { SearchArea } from '@/utils/search-area';
 import { openStationDetail } from '@/utils/station-navigation';
 import { CountPin, PlacePin, PricePin } from './MapPins';
 
@@ -47,7 +47,7 @@ export function buildClusterMarker(
   };
 }
 
-export function buildPlaceMarker({ lat, lng, name = '' }: SearchArea): MapMarker {
+export function buildPlaceMarker({ lat, lng }: Coordinates, name: string): MapMarker {
   return {
     key: 'place',
     lat,

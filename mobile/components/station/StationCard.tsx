@@ -72,7 +72,7 @@ export function StationCard({ station, fuelType, reason, onPress }: StationCardP
       <View className="min-h-[76px] flex-row items-center gap-2.5 px-4 py-2.5">
         <BrandBadge brand={station.brand} />
         <View className="flex-1">
-          <Text weight="semibold" numberOfLines={2}>
+          <Text weight="semibold" numberOfLines={3}>
             {station.name}
           </Text>
           <Text size="caption" color="textMuted">

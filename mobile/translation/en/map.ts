@@ -8,8 +8,8 @@ export const map = {
   locating: 'Finding your location…',
   location: {
     offTitle: 'Location is off',
-    offMessage: 'Turn it on to see stations near you.',
-    blockedMessage: 'Allow it in Settings to see stations near you.',
+    offMessage: 'See stations near you.',
+    blockedMessage: 'Allow it for Gadeuk.',
     turnOn: 'Turn on',
     openSettings: 'Open Settings',
     consentTitle: 'Use your location',

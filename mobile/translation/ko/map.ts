@@ -6,8 +6,8 @@ export const map: KoreanTranslation['map'] = {
   locating: '현재 위치를 찾고 있어요…',
   location: {
     offTitle: '위치가 꺼져 있어요',
-    offMessage: '켜면 내 주변 주유소를 보여 드려요.',
-    blockedMessage: '설정에서 위치 권한을 허용해 주세요.',
+    offMessage: '내 주변 주유소를 찾아보세요.',
+    blockedMessage: '위치 권한을 허용해 주세요.',
     turnOn: '위치 켜기',
     openSettings: '설정 열기',
     consentTitle: '내 주변 주유소 찾기',

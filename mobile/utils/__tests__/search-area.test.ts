@@ -5,11 +5,11 @@ const AREA = { lat: 37.5, lng: 127.03, zoom: 14 };
 
 describe('calculateFittedZoom', () => {
   it('keeps the zoom when the nearest station is in view', () => {
-    expect(calculateFittedZoom(AREA, 450)).toBe(14);
+    expect(calculateFittedZoom(AREA, { width: 390, height: 380 }, 450)).toBe(14);
   });
 
   it('zooms out to a nearest station that is 7 km away', () => {
-    expect(calculateFittedZoom(AREA, 7_000)).toBeCloseTo(10.9, 1);
+    expect(calculateFittedZoom(AREA, { width: 390, height: 380 }, 7_000)).toBeCloseTo(11, 1);
   });
 });
 

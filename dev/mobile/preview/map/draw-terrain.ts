@@ -4,8 +4,7 @@ import { calculateDistance, type MapScene, projectToScene, SCENE_CAMERA } from '
 import { buildStreetGrid } from './street-grid';
 
 const MIN_ROAD_ZOOM = 10.5;
-const MIN_STREET_ZOOM = 12.5;
-const MIN_ALLEY_ZOOM = 13.5;
+const MIN_STREET_ZOOM = 11;
 
 export interface MapView {
   camera: MapCamera;
@@ -44,10 +43,10 @@ export function drawTerrain(
   }
 
   function drawStreets(code: string, outline: Path2D): void {
-    const { alleys, streets, avenues } = buildStreetGrid(code, center, radius);
+    const { alleys, streets, avenues } = buildStreetGrid(code, center, radius, camera.zoom);
     context.save();
     context.clip(outline);
-    if (camera.zoom >= MIN_ALLEY_ZOOM) strokeRoads([alleys], colors.street, 1);
+    strokeRoads([alleys], colors.street, 1);
     strokeRoads([streets], colors.street, 2.4);
     strokeRoads([avenues], colors.mainRoad, 6);
     context.restore();

@@ -2,6 +2,8 @@
 import type { Point } from '@/utils/map-geometry';
 
 const BLOCK_SIZE = 34;
+/** Below this zoom the blocks are larger, which bounds their number. */
+const MIN_DETAIL_ZOOM = 12.5;
 const BLOCKS_PER_AVENUE = 4;
 /** The districts that `MAIN_ROADS` covers, with the angle of those roads in degrees. */
 const MAPPED_DISTRICT_ANGLES: Record<string, number> = {
@@ -24,13 +26,19 @@ function hashCell(column: number, row: number): number {
 }
 
 /** The grid of the district `code` within `radius` of `center`, in scene units. */
-export function buildStreetGrid(code: string, center: Point, radius: number): StreetGrid {
+export function buildStreetGrid(
+  code: string,
+  center: Point,
+  radius: number,
+  zoom: number,
+): StreetGrid {
+  const blockSize = zoom >= MIN_DETAIL_ZOOM ? BLOCK_SIZE : BLOCK_SIZE * BLOCKS_PER_AVENUE;
   const grid = { alleys: new Path2D(), streets: new Path2D(), avenues: new Path2D() };
   const hasAvenues = !(code in MAPPED_DISTRICT_ANGLES);
   const angle = MAPPED_DISTRICT_ANGLES[code] ?? hashCell(Number(code), 0) * 90;
-  const cellToScene = new DOMMatrix().rotate(angle).scale(BLOCK_SIZE);
+  const cellToScene = new DOMMatrix().rotate(angle).scale(blockSize);
   const centerCell = cellToScene.inverse().transformPoint(center);
-  const cellRadius = Math.ceil(radius / BLOCK_SIZE) + 1;
+  const cellRadius = Math.ceil(radius / blockSize) + 1;
 
   function getCorner(column: number, row: number): Point {
     const x = column + 0.22 * Math.sin(column * 1.9) + 0.16 * Math.sin(row * 0.45);
