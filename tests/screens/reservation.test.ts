@@ -205,3 +205,18 @@ it('opens the receipt from Home when the order completes, and then shows the ear
 
   expect(await screen.findByLabelText('Points, 243')).toBeOnTheScreen();
 });
+
+it('reserves the same order again an hour after it was placed', async () => {
+  const { user, phone, path } = await createUserWithReservation({ fullTank: true });
+  server.clock.advanceSeconds(3_600);
+  await renderApp(phone, path);
+
+  await pressButton('Reserve again');
+  await pressButton('Reserve & pay');
+
+  await screen.findByText(CODE_PATTERN);
+  expect(await listOrders(user)).toMatchObject([
+    { status: 'reserved', fullTank: true },
+    { status: 'expired' },
+  ]);
+});

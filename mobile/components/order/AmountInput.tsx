@@ -57,7 +57,7 @@ export function AmountInput({
         <Text {...textProps} className="opacity-0">
           {value || '0'}
         </Text>
-        <View className="absolute -left-6 -right-6 bottom-0 top-0">
+        <View className="absolute -left-2 -right-2 bottom-0 top-0">
           <TextInput
             aria-label={t(`order.amount.labels.${unit}`)}
             value={value}

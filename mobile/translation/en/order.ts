@@ -62,7 +62,7 @@ export const order = {
     chooseFuelTitle: 'Choose your fuel',
     chooseFuelMessage: "We'll then show your price, with every discount applied.",
     errorTitle: "We couldn't get your price",
-    verifyPrompt: 'Full members save {{value, won}}/L more here',
+    verifyPrompt: 'Full members save {{value, won}}/L here',
     verifyAction: 'Verify',
     unusedCoupons_one: '{{count}} coupon not used. See why',
     unusedCoupons_other: '{{count}} coupons not used. See why',
@@ -127,7 +127,7 @@ export const order = {
   },
   declined: {
     titles: {
-      insufficient_funds: 'Not enough funds on {{name}}',
+      insufficient_funds: 'Not enough funds on\n{{name}}',
       limit_exceeded: '{{name}} is over its limit',
       card_expired: '{{name}} has expired',
       card_suspended: '{{name}} is suspended',
