@@ -10,7 +10,11 @@ import { searchPlaces } from './search-places';
 
 export function registerPlaceRoutes(api: Api, { database, config }: Dependencies): void {
   const indexCache = createPlaceIndexCache(database);
-  if (config.preloadsSearchIndexes) api.addHook('onListen', () => indexCache.getValue());
+  if (config.preloadsSearchIndexes) {
+    api.addHook('onListen', async () => {
+      await indexCache.getValue();
+    });
+  }
 
   api.get('/places', {
     config: { audience: 'user' },

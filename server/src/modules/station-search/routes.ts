@@ -21,7 +21,9 @@ export function registerStationSearchRoutes(
 ): void {
   const dependencies = { database, clock, indexCache: createStationIndexCache(database) };
   if (config.preloadsSearchIndexes)
-    api.addHook('onListen', () => dependencies.indexCache.getValue());
+    api.addHook('onListen', async () => {
+      await dependencies.indexCache.getValue();
+    });
 
   api.get('/stations', {
     config: { audience: 'user' },
