@@ -9,7 +9,7 @@ import type * as BarcodeEncoder from './draw-barcode';
 
 const BAR_HEIGHT = 88;
 
-/** An inline require defers bwip-js's 2 MB until the first barcode, and is still synchronous. */
+/** An inline require defers bwip-js until the first barcode, and is still synchronous. */
 function loadEncoder(): typeof BarcodeEncoder {
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   return require('./draw-barcode');

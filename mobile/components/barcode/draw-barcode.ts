@@ -1,4 +1,4 @@
-import { code128, drawingSVG } from 'bwip-js/generic';
+import { code128, drawingSVG } from './bwip-js.generated';
 
 /** Code 128 requires a blank margin of 10 modules on each side. */
 const QUIET_ZONE_MODULE_COUNT = 10;
