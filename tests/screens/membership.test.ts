@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import {
   buildWrongCredentials,
   issueGoldCard,
@@ -60,8 +60,10 @@ describe('cards', () => {
     await backend.createTestMembershipCard(server, user.id);
     const order = await backend.createTestOrder(user, station);
     const phone = await createTestPhone(user);
-    await renderApp(phone, '/membership');
-    await waitFor(() => expect(phone.requestLog).toContain(`GET /orders/${order.id}`));
+    await renderApp(phone);
+    await screen.findByLabelText(/^Reservation number/);
+    await userEvent.press(screen.getByRole('tab', { name: 'Membership' }));
+    await screen.findByText('₩100,000');
 
     await backend.completeTestOrder(station, order, { litres: 30 });
 

@@ -5,11 +5,24 @@ import { captureState } from './support/capture-state';
 test('banner', async ({ page, phone, server }) => {
   await phone.openApp('/', { user: await server.signInUser('regular') });
   await expect(page.getByText('Recommended for you')).toBeVisible();
-  await page.getByRole('button', { name: /가득 채움 주간/ }).evaluate((slide) => {
-    const scrollToSlide = () => slide.scrollIntoView({ block: 'center' });
-    new ResizeObserver(scrollToSlide).observe(document.body);
+  const slide = page.getByRole('button', { name: /가득 채움 주간/ });
+  // Home is taller in the narrow variants, which would push the banner off the screen.
+  await slide.evaluate((element) => {
+    const scrollToBanner = () => element.scrollIntoView({ block: 'center' });
+    scrollToBanner();
+    new ResizeObserver(scrollToBanner).observe(element);
   });
   await captureState(page, 'events-banner');
+
+  const { x, y, width } = await slide.boundingBox();
+  await page.mouse.move(x + width - 20, y + 40);
+  await page.mouse.down();
+  await page.mouse.move(x + 20, y + 40, { steps: 10 });
+  await page.mouse.up();
+  await captureState(page, 'events-banner-swiped');
+
+  await page.getByRole('button', { name: /반짝반짝 세차 데이/ }).click();
+  await expect(page).toHaveURL(/free-wash/);
 });
 
 test('joining', async ({ page, phone, server }) => {

@@ -7,7 +7,7 @@ import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { GUTTER } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { eventsApi } from '@/store/endpoints/events';
-import { EventSlide } from './EventSlide';
+import { EventSlide, MIN_SWIPE_DISTANCE } from './EventSlide';
 
 const MAX_SLIDE_COUNT = 8;
 const TEXT_HEIGHT = 60;
@@ -15,7 +15,7 @@ const PADDING_HEIGHT = 40;
 
 /** Leaves vertical drags to the scroll view around the carousel. */
 function configurePanGesture(gesture: CarouselPanGesture): void {
-  gesture.activeOffsetX([-10, 10]);
+  gesture.activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE]);
 }
 
 function EventCarousel({ events }: { events: MemberEvent[] }): ReactNode {

@@ -82,6 +82,7 @@ it('acceptance check 9: offline, the code and the cards show and paying is disab
   expect(await screen.findByLabelText(codeLabel)).toBeOnTheScreen();
   await pressButton('Pay for fuel');
   expect(await screen.findByRole('button', { name: 'Reserve & pay' })).toBeDisabled();
+  expect(screen.getByText(/^Paying needs a connection/)).toBeOnTheScreen();
   await pressButton('Back');
   await userEvent.press(await screen.findByRole('tab', { name: 'Membership' }));
   await pressButton(/^Gold card/);
