@@ -20,7 +20,10 @@ export function buildDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-async function runMaintenanceQuery(text: string, values?: unknown[]): Promise<pg.QueryResult> {
+export async function runMaintenanceQuery(
+  text: string,
+  values?: unknown[],
+): Promise<pg.QueryResult> {
   const client = new pg.Client({
     connectionString: buildDatabaseUrl('postgres'),
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -47,14 +50,18 @@ export async function exitUnlessPostgresIsReachable(): Promise<void> {
   }
 }
 
+export async function hasDatabase(databaseName: string): Promise<boolean> {
+  const { rows } = await runMaintenanceQuery('select from pg_database where datname = $1', [
+    databaseName,
+  ]);
+  return rows.length > 0;
+}
+
 export async function createDatabaseIfAbsent(
   databaseName: string,
   templateName = 'template0',
 ): Promise<void> {
-  const { rowCount } = await runMaintenanceQuery('select from pg_database where datname = $1', [
-    databaseName,
-  ]);
-  if (rowCount) return;
+  if (await hasDatabase(databaseName)) return;
   await runMaintenanceQuery(
     `create database ${pg.escapeIdentifier(databaseName)}
      template ${pg.escapeIdentifier(templateName)} encoding 'UTF8' locale 'C'`,
