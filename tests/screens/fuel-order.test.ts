@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import {
   CODE_PATTERN,
   countRequests,
@@ -119,6 +119,19 @@ it('shows a full tank as a maximum with a hold of 150,000 won', async () => {
 
   expect(await screen.findByText('₩150,000 hold. Pay for what you pump.')).toBeOnTheScreen();
   expect(screen.getByText('You pay up to')).toBeOnTheScreen();
+});
+
+it('requests one quote for consecutive changes of the amount', async () => {
+  const { phone } = await createGasolineUser();
+  await renderApp(phone, '/order');
+  await screen.findByText('₩49,091');
+  phone.requestLog.length = 0;
+
+  for (const text of ['7000', '70000', '100000'])
+    fireEvent.changeText(screen.getByLabelText('Amount in won'), text);
+
+  await screen.findByText('₩98,182');
+  expect(countRequests(phone, 'POST /orders/quote')).toBe(1);
 });
 
 it('keeps the previous quote on screen and refuses to pay until the new one arrives', async () => {
