@@ -11,6 +11,7 @@ import {
   projectOffset,
   type Size,
   TILE_SIZE,
+  unprojectOffset,
 } from './map-geometry';
 import { findLowestPriceStation, getPayablePrice } from './station-prices';
 
@@ -18,6 +19,7 @@ import { findLowestPriceStation, getPayablePrice } from './station-prices';
 const MAX_PIN_COUNT = 60;
 /** About the width of a price pin. */
 const CLUSTER_RADIUS_POINTS = 52;
+const CLUSTER_PIN_RADIUS_POINTS = 20;
 /** Pins extend past the screen's sides, ready for a pan, but not beneath the map's controls. */
 const OVERSCAN_POINTS = 220;
 
@@ -32,8 +34,8 @@ export interface StationPin extends Coordinates {
 export interface ClusterPin extends Coordinates {
   type: 'cluster';
   stationCount: number;
-  /** The zoom at which the cluster splits. */
-  expansionZoom: number;
+  /** The camera at which the cluster splits. */
+  expansionCamera: MapCamera;
 }
 
 export type MapPin = StationPin | ClusterPin;
@@ -65,12 +67,12 @@ function clusterStations(
   );
   return index.getClusters(bounds, Math.round(zoom)).map(({ geometry, properties }) => {
     if ('station' in properties) return properties.station;
+    const center = { lng: geometry.coordinates[0]!, lat: geometry.coordinates[1]! };
     return {
       type: 'cluster',
-      lng: geometry.coordinates[0]!,
-      lat: geometry.coordinates[1]!,
+      ...center,
       stationCount: properties.point_count,
-      expansionZoom: index.getClusterExpansionZoom(properties.cluster_id),
+      expansionCamera: { ...center, zoom: index.getClusterExpansionZoom(properties.cluster_id) },
     };
   });
 }
@@ -78,6 +80,17 @@ function clusterStations(
 function arePinsOverlapping(first: Coordinates, second: Coordinates, zoom: number): boolean {
   const { x, y } = projectOffset({ ...first, zoom }, second);
   return Math.hypot(x, y) < CLUSTER_RADIUS_POINTS;
+}
+
+/** Moves a cluster that the pin of `station` would cover to just below that pin. */
+function uncoverCluster(
+  cluster: ClusterPin,
+  station: Coordinates | undefined,
+  zoom: number,
+): ClusterPin {
+  if (!station || !arePinsOverlapping(cluster, station, zoom)) return cluster;
+  const { lat } = unprojectOffset({ ...station, zoom }, { x: 0, y: CLUSTER_PIN_RADIUS_POINTS });
+  return { ...cluster, lat: Math.min(cluster.lat, lat) };
 }
 
 /** The lowest price in view is never clustered. Nor is the nearest station, unless the two overlap. */
@@ -113,7 +126,9 @@ export function buildMapPins({ stations, fuelType, camera, size, now }: PinInput
   });
   const otherStations = pricedStations.filter((station) => !isHighlighted(station));
   const otherPins = clusterStations(otherStations, overscanBounds, camera.zoom)
-    .map((item) => ('type' in item ? item : buildStationPin(item)))
+    .map((item) =>
+      'type' in item ? uncoverCluster(item, lowestStation, camera.zoom) : buildStationPin(item),
+    )
     .sort(
       (first, second) =>
         calculateDistanceMeters(camera, first) - calculateDistanceMeters(camera, second),

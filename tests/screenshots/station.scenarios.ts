@@ -33,7 +33,7 @@ test('stations with a warning, and loading', async ({ page, phone, server }) => 
   await expect(page.getByText('Prices last updated 6 days ago')).toBeVisible();
   await captureState(page, 'station-stale-prices');
 
-  await page.route('**/stations/lpg-only', () => {});
+  await page.route(/\/(stations|recommendations)\b/, () => {});
   await phone.openApp('/station/lpg-only');
   await expect(page.getByRole('heading', { name: 'Station', exact: true })).toBeVisible();
   await captureState(page, 'station-loading');

@@ -31,7 +31,7 @@ export function buildStationMarker(
 }
 
 export function buildClusterMarker(
-  { lat, lng, stationCount, expansionZoom }: ClusterPin,
+  { lat, lng, stationCount, expansionCamera }: ClusterPin,
   moveCamera: (camera: MapCamera) => void,
   t: TFunction,
 ): MapMarker {
@@ -43,7 +43,7 @@ export function buildClusterMarker(
     anchor: 'center',
     zIndex: Z_INDEXES.cluster,
     accessibilityLabel: t('map.pins.clusterLabel', { stationCount }),
-    onPress: () => moveCamera({ lat, lng, zoom: expansionZoom }),
+    onPress: () => moveCamera(expansionCamera),
   };
 }
 

@@ -25,8 +25,14 @@ const ADJACENT_STATIONS = [
 it('clusters adjacent stations except the lowest', () => {
   expect(buildPins(ADJACENT_STATIONS)).toMatchObject([
     { variant: 'lowest', price: 1600 },
-    { type: 'cluster', stationCount: 3, expansionZoom: 15 },
+    { type: 'cluster', stationCount: 3, expansionCamera: { zoom: 15 } },
   ]);
+});
+
+it('moves a cluster below the lowest pin that would cover it', () => {
+  const cluster = buildPins(ADJACENT_STATIONS).find(({ type }) => type === 'cluster');
+
+  expect(cluster?.lat).toBeCloseTo(37.4986, 4);
 });
 
 it('keeps the nearest station out of a cluster', () => {
