@@ -4,6 +4,13 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { OUTPUT_DIRECTORY, runPackageScript } from './support/expo-cli';
 
 const EXPORT_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'export');
+const APP_FONT_NAMES = [
+  'Ionicons',
+  'Poppins_700Bold',
+  'Pretendard-Bold',
+  'Pretendard-Regular',
+  'Pretendard-SemiBold',
+];
 
 function readExportedJson(relativePath: string) {
   return JSON.parse(readFileSync(path.join(EXPORT_DIRECTORY, relativePath), 'utf8'));
@@ -17,6 +24,14 @@ function getBundlePath(platform: string): string {
 function findModulePaths(platform: string, pattern: RegExp): string[] {
   const { sources } = readExportedJson(`${getBundlePath(platform)}.map`);
   return sources.filter((modulePath: string) => pattern.test(modulePath));
+}
+
+function listFontNames(platform: string): string[] {
+  const { assets } = readExportedJson('metadata.json').fileMetadata[platform];
+  const hashes = assets.map((asset) => path.basename(asset.path));
+  return Object.values(readExportedJson('assetmap.json'))
+    .filter(({ type, fileHashes }) => /^[ot]tf$/.test(type) && hashes.includes(fileHashes[0]))
+    .map(({ name }) => name);
 }
 
 beforeAll(async () => {
@@ -49,16 +64,13 @@ describe.each([
   });
 });
 
-it('bundles only the four fonts and Ionicons', () => {
-  const fontNames = Object.values(readExportedJson('assetmap.json'))
-    .filter(({ type }) => type === 'ttf' || type === 'otf')
-    .map(({ name }) => name);
+it('bundles only the four fonts and Ionicons for iOS', () => {
+  expect(new Set(listFontNames('ios'))).toEqual(new Set(APP_FONT_NAMES));
+});
 
-  expect(fontNames.toSorted()).toEqual([
-    'Ionicons',
-    'Poppins_700Bold',
-    'Pretendard-Bold',
-    'Pretendard-Regular',
-    'Pretendard-SemiBold',
-  ]);
+// expo-router imports this font for its native tabs, and has no option to omit it.
+it("bundles only those fonts and expo-router's Material Symbols for Android", () => {
+  expect(new Set(listFontNames('android'))).toEqual(
+    new Set([...APP_FONT_NAMES, 'MaterialSymbols_400Regular']),
+  );
 });
