@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
 import { selectWidgetSource, updateWidget } from '@/store/device-sync/update-widget';
-import { cardsApi } from '@/store/endpoints/cards';
+import { benefitsApi } from '@/store/endpoints/benefits';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { useLanguage } from './useLanguage';
 
@@ -11,8 +11,8 @@ export function useWidgetSync(): void {
   const language = useLanguage();
   const source = useAppSelector(selectWidgetSource, shallowEqual);
   const serverTimeOffsetMs = useAppSelector((state) => state.deviceValues.serverTimeOffsetMs);
-  // Home keeps the other cached responses of `source` current.
-  cardsApi.endpoints.getCards.useQuerySubscription(undefined, {
+  // A tap on this widget opens Membership, so Home may not be mounted to refresh the benefits.
+  benefitsApi.endpoints.getBenefits.useQuerySubscription(undefined, {
     skip: source.settings?.widgetContent !== 'benefits',
   });
 
