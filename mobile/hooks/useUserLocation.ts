@@ -17,13 +17,12 @@ export interface UserLocation {
   /** Whether a better position may still arrive. */
   isLocating: boolean;
   permission: LocationPermission | undefined;
-  requestPermission(): Promise<void>;
 }
 
 /** The best position known now. It never opens the permission dialog by itself. */
 export function useUserLocation(): UserLocation {
   const { t } = useTranslation();
-  const { permission, hasConsent, requestPermission } = useLocationPermission();
+  const { permission, hasConsent } = useLocationPermission();
   const queryOptions = { skip: permission !== 'granted' };
   const lastKnownQuery = locationApi.useGetLastKnownPositionQuery(undefined, queryOptions);
   const currentQuery = locationApi.useGetCurrentPositionQuery(undefined, queryOptions);
@@ -44,6 +43,5 @@ export function useUserLocation(): UserLocation {
     placeName: name,
     isLocating: permission === undefined || currentQuery.isFetching,
     permission,
-    requestPermission,
   };
 }
