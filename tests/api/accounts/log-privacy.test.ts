@@ -11,6 +11,8 @@ const logger = createLogger('trace', { write: (line) => (logText += line) });
 const server = setUpTestServer({ dependencies: { logger } });
 
 beforeEach(() => {
+  // Stopping the previous test's server silenced the logger.
+  logger.level = 'trace';
   logText = '';
 });
 
