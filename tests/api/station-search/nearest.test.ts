@@ -108,6 +108,15 @@ it('returns exactly the public fields of a station', async () => {
   expect(station).toEqual(nearbyStationSchema.parse(station));
 });
 
+it('accepts a brand in upper case', async () => {
+  const user = await createTestUser(server);
+  await createTestStation(server, { brand: 'sk' });
+
+  const response = await user.api.get('/stations?brand=SK');
+
+  expect(response.body.items).toMatchObject([{ brand: 'sk' }]);
+});
+
 it('returns an empty list when there is no station', async () => {
   const user = await createTestUser(server);
 

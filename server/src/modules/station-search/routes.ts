@@ -20,10 +20,11 @@ export function registerStationSearchRoutes(
   { database, clock, config }: Dependencies,
 ): void {
   const dependencies = { database, clock, indexCache: createStationIndexCache(database) };
-  if (config.preloadsSearchIndexes)
+  if (config.preloadsSearchIndexes) {
     api.addHook('onListen', async () => {
       await dependencies.indexCache.getValue();
     });
+  }
 
   api.get('/stations', {
     config: { audience: 'user' },
