@@ -44,7 +44,7 @@ interface HttpPaymentGatewayOptions {
   timeoutMs: number;
 }
 
-/** Speaks the contract of docs/payment-gateway.md to an acquirer's bridge. */
+/** An HTTP client of an acquirer's bridge. docs/payment-gateway.md defines the contract. */
 export class HttpPaymentGateway implements PaymentGateway {
   constructor(private readonly options: HttpPaymentGatewayOptions) {}
 

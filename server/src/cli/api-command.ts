@@ -2,7 +2,7 @@ import type { Option } from 'commander';
 import type { Fields } from './api-client';
 
 /**
- * A command that calls one operator route. Its arguments fill the route's parameters in order.
+ * A command that calls one operator route. Its arguments are the route's parameters in order.
  * Its options are the query of a GET and the body of any other method: `--min-spend` is `minSpend`.
  */
 export interface ApiCommand {

@@ -22,7 +22,7 @@ export async function readImportFile(path: string): Promise<Buffer> {
   }
 }
 
-/** Only its owner can read the file, and an existing file is never replaced: it can hold keys. */
+/** Only its owner can read the file, and an existing file is never replaced: it can contain keys. */
 function createPrivateFile(path: string): Promise<FileHandle> {
   return open(path, 'wx', 0o600).catch((error) => {
     throw new CliError('usage', `Cannot create ${path}`, { cause: error });

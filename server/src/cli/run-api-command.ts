@@ -40,7 +40,7 @@ async function buildRequest(
   };
 }
 
-/** Progress goes to stderr, so that stdout holds only the result. */
+/** Progress goes to stderr, so that stdout contains only the result. */
 async function sendWithProgress(
   request: ApiRequest,
   { all, dryRun }: ControlOptions,
@@ -73,7 +73,7 @@ function formatResponse(command: ApiCommand, body: Fields, options: ControlOptio
   if (options.csv) return formatCsvExport(command, body).trimEnd();
   if (command.formatResponse) return command.formatResponse(body);
   if (!Array.isArray(body.items)) return formatRecord(body);
-  // The rows are in the file, and they can hold keys or PINs.
+  // The rows are in the file, and they can contain keys or PINs.
   if (options.output) return formatRecord({ rowCount: body.items.length });
   return formatRows(body.items, command.columns);
 }

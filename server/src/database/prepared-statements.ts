@@ -16,6 +16,8 @@ export function isOutdatedStatementError(error: unknown): boolean {
  * names them, and pg then prepares each one once per connection.
  */
 export class PreparedStatementPool implements PostgresPool {
+  /** Kysely recognizes a connection by the identity of its client. */
+  private readonly wrappersByClient = new WeakMap<pg.PoolClient, PostgresPoolClient>();
   private readonly namesByText = new Map<string, string>();
   private nameCount = 0;
 
@@ -23,27 +25,39 @@ export class PreparedStatementPool implements PostgresPool {
 
   async connect(): Promise<PostgresPoolClient> {
     const client = await this.pool.connect();
-    const query: unknown = (text: string, values: unknown[]) => this.runQuery(client, text, values);
-    // The cast skips the overload for cursors, which the dialect is not configured to use.
-    return { query: query as PostgresPoolClient['query'], release: client.release };
+    return this.wrappersByClient.get(client) ?? this.wrapClient(client);
   }
 
   end(): Promise<void> {
     return this.pool.end();
   }
 
-  private async runQuery(
+  private wrapClient(client: pg.PoolClient): PostgresPoolClient {
+    const query: unknown = (text: string, values: unknown[]) => this.runQuery(client, text, values);
+    const wrapper: PostgresPoolClient = {
+      // The cast skips the overload for cursors, which the dialect is not configured to use.
+      query: query as PostgresPoolClient['query'],
+      release: (shouldDestroy) => client.release(shouldDestroy),
+    };
+    this.wrappersByClient.set(client, wrapper);
+    return wrapper;
+  }
+
+  private runQuery(
     client: pg.PoolClient,
     text: string,
     values: unknown[],
   ): Promise<pg.QueryResult> {
-    try {
-      return await client.query({ name: this.getName(text, values.length), text, values });
-    } catch (error) {
-      // New names make every connection prepare its statements again.
-      if (isOutdatedStatementError(error)) this.namesByText.clear();
-      throw error;
-    }
+    const name = this.getName(text, values.length);
+    // With pg's own promise, V8 keeps every result's rows until a full garbage collection.
+    return new Promise((resolve, reject) => {
+      client.query({ name, text, values }, (error, result) => {
+        if (!error) return resolve(result);
+        // New names make every connection prepare its statements again.
+        if (isOutdatedStatementError(error)) this.namesByText.clear();
+        reject(error);
+      });
+    });
   }
 
   private getName(text: string, parameterCount: number): string | undefined {

@@ -35,7 +35,7 @@ export function buildAuthorizationUrl(
   return url.href;
 }
 
-/** Its errors omit the response body, which can hold a token or a profile and would be logged. */
+/** Its errors omit the response body, which can contain a token or a profile and would be logged. */
 export async function fetchJson<Body>(
   client: OAuthClient,
   endpoint: string,

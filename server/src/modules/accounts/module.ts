@@ -1,6 +1,6 @@
 import type { ServerModule } from '../../server-module';
 import { deleteExpiredCredentialsJob } from './delete-expired-credentials';
-import { registerAccountOperatorRoutes } from './operator-routes';
+import { registerOperatorAccountRoutes } from './operator-routes';
 import { registerProfileRoutes } from './profile-routes';
 import { registerSignInRoutes } from './sign-in-routes';
 import { registerVerificationRoutes } from './verification-routes';
@@ -10,7 +10,7 @@ export const accountsModule: ServerModule = {
     registerSignInRoutes,
     registerProfileRoutes,
     registerVerificationRoutes,
-    registerAccountOperatorRoutes,
+    registerOperatorAccountRoutes,
   ],
   scheduledJobs: [deleteExpiredCredentialsJob],
 };

@@ -6,7 +6,7 @@ import type { Api } from '../../http/api';
 import { releasePhone } from './release-phone';
 import { serializeUser } from './users';
 
-export function registerAccountOperatorRoutes(api: Api, { database }: Dependencies): void {
+export function registerOperatorAccountRoutes(api: Api, { database }: Dependencies): void {
   api.get('/operator/users', {
     config: { audience: 'operator' },
     schema: {

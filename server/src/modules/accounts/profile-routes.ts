@@ -1,4 +1,4 @@
-import { consentsSchema, userSchema } from '@gadeuk/contracts/accounts';
+import { consentsRequestSchema, userSchema } from '@gadeuk/contracts/accounts';
 import { settingsSchema, settingsUpdateSchema } from '@gadeuk/contracts/settings';
 import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
@@ -19,7 +19,7 @@ export function registerProfileRoutes(api: Api, dependencies: Dependencies): voi
     config: { audience: 'user' },
     schema: {
       summary: 'Grant or withdraw consents',
-      body: consentsSchema,
+      body: consentsRequestSchema,
       response: { 200: userSchema },
     },
     handler: (request) => updateConsents(dependencies, request.userId, request.body),

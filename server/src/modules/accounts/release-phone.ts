@@ -3,7 +3,7 @@ import { ProblemError } from '../../http/problem-error';
 import type { UserRow } from './users';
 
 /**
- * Frees a number that the carrier gave to someone else, so that its new holder can verify it. The
+ * Releases a number that the carrier has reassigned, so that its new subscriber can verify it. The
  * old account keeps its benefits, and is a basic member until it verifies another number.
  */
 export function releasePhone(transaction: Transaction, phone: string): Promise<UserRow> {

@@ -1,9 +1,5 @@
-import {
-  benefitsSchema,
-  pointEntryQuerySchema,
-  pointEntrySchema,
-} from '@gadeuk/contracts/benefits';
-import { createListSchema } from '@gadeuk/contracts/primitives';
+import { benefitsSchema, pointEntrySchema } from '@gadeuk/contracts/benefits';
+import { createListSchema, pageQuerySchema } from '@gadeuk/contracts/primitives';
 import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
 import { getBenefits } from './benefit-summary';
@@ -23,7 +19,7 @@ export function registerBenefitRoutes(api: Api, { database, clock }: Dependencie
     config: { audience: 'user' },
     schema: {
       summary: 'List point entries, newest first',
-      querystring: pointEntryQuerySchema,
+      querystring: pageQuerySchema,
       response: { 200: createListSchema(pointEntrySchema) },
     },
     handler: ({ userId, query }) => listPointEntries(database, userId, query.cursor),

@@ -1,6 +1,7 @@
 import type { PointEntry } from '@gadeuk/contracts/benefits';
 import type { List } from '@gadeuk/contracts/primitives';
 import type { Database } from '../../database/connection';
+import { buildPage } from '../../utils/build-page';
 
 const PAGE_SIZE = 30;
 
@@ -8,18 +9,19 @@ const PAGE_SIZE = 30;
 export async function listPointEntries(
   database: Database,
   userId: string,
-  cursor: string | undefined,
+  cursor: number | undefined,
 ): Promise<List<PointEntry>> {
   const rows = await database
     .selectFrom('pointEntries')
     .select(['id', 'type', 'amount', 'description', 'createdAt'])
     .where('userId', '=', userId)
-    .$if(cursor !== undefined, (query) => query.where('id', '<', Number(cursor)))
+    .$if(cursor !== undefined, (query) => query.where('id', '<', cursor!))
     .orderBy('id', 'desc')
     .limit(PAGE_SIZE + 1)
     .execute();
-  const items = rows
-    .slice(0, PAGE_SIZE)
-    .map((row) => ({ ...row, id: String(row.id), createdAt: row.createdAt.toISOString() }));
-  return { items, nextCursor: rows.length > PAGE_SIZE ? items.at(-1)?.id : undefined };
+  return buildPage(rows, {
+    pageSize: PAGE_SIZE,
+    getCursor: (row) => row.id,
+    serializeRow: (row) => ({ ...row, id: String(row.id), createdAt: row.createdAt.toISOString() }),
+  });
 }

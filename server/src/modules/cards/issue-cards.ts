@@ -26,7 +26,7 @@ function generateCardNumber(): string {
   return payload + calculateLuhnCheckDigit(payload);
 }
 
-/** An unlinked card with a random number. It copies the terms, so a product edit leaves it alone. */
+/** An unlinked card with a random number. It copies the terms, which a product edit never changes. */
 export function buildCardRow(
   product: CardProduct,
   origin: MembershipCards['origin'],

@@ -9,7 +9,7 @@ import { hashCardPin } from './card-pins';
 import { isCardExpired, linkCard, serializeCard } from './cards';
 import { enforceRegistrationLimit, recordRegistrationFailure } from './registration-limit';
 
-/** Returns `undefined` for wrong credentials: throwing would roll back the recorded failure. */
+/** Returns `undefined` for invalid credentials: throwing would roll back the recorded failure. */
 async function attemptRegistration(
   { clock, config }: Dependencies,
   transaction: Transaction,

@@ -27,7 +27,7 @@ export function serializeEvent(row: EventRow, now: Date): PublishedEvent {
 }
 
 function serializeMemberEvent(row: MemberEventRow, now: Date): MemberEvent {
-  return { ...serializeEvent(row, now), joinedByMe: row.joinedByMe };
+  return { joinedByMe: row.joinedByMe, ...serializeEvent(row, now) };
 }
 
 function selectStartedEvents(

@@ -1,9 +1,9 @@
 import {
-  notificationListQuerySchema,
   notificationListSchema,
   notificationReadRequestSchema,
   notificationReadResponseSchema,
 } from '@gadeuk/contracts/notifications';
+import { pageQuerySchema } from '@gadeuk/contracts/primitives';
 import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
 import { listNotifications, markNotificationsRead } from './inbox';
@@ -13,7 +13,7 @@ export function registerInboxRoutes(api: Api, dependencies: Dependencies): void 
     config: { audience: 'user' },
     schema: {
       summary: 'List the inbox, newest first',
-      querystring: notificationListQuerySchema,
+      querystring: pageQuerySchema,
       response: { 200: notificationListSchema },
     },
     handler: ({ userId, query }) => listNotifications(dependencies.database, userId, query.cursor),

@@ -8,6 +8,7 @@ import type { Selectable } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { Notifications } from '../../database/tables.generated';
 import type { Dependencies } from '../../dependencies';
+import { buildPage } from '../../utils/build-page';
 
 const PAGE_SIZE = 30;
 
@@ -34,22 +35,22 @@ async function countUnreadNotifications(database: Database, userId: string): Pro
 export async function listNotifications(
   database: Database,
   userId: string,
-  cursor: string | undefined,
+  cursor: number | undefined,
 ): Promise<NotificationList> {
   const rows = await database
     .selectFrom('notifications')
     .selectAll()
     .where('userId', '=', userId)
-    .$if(cursor !== undefined, (query) => query.where('sequenceNumber', '<=', Number(cursor)))
+    .$if(cursor !== undefined, (query) => query.where('sequenceNumber', '<', cursor!))
     .orderBy('sequenceNumber', 'desc')
-    // The extra row is the first of the next page.
     .limit(PAGE_SIZE + 1)
     .execute();
-  return {
-    items: rows.slice(0, PAGE_SIZE).map(serializeNotification),
-    nextCursor: rows[PAGE_SIZE]?.sequenceNumber.toString(),
-    unreadCount: await countUnreadNotifications(database, userId),
-  };
+  const page = buildPage(rows, {
+    pageSize: PAGE_SIZE,
+    getCursor: (row) => row.sequenceNumber,
+    serializeRow: serializeNotification,
+  });
+  return { ...page, unreadCount: await countUnreadNotifications(database, userId) };
 }
 
 /** Without `ids`, it marks every notification of the user. */

@@ -1,4 +1,4 @@
-// Selects what the audit log stores. Both functions are allowlists, so that a new field that holds
+// Selects what the audit log stores. Both functions are allowlists, so that a new field with
 // a secret, a phone number or free text stays out of the log by default.
 import { hash } from 'node:crypto';
 import type { AuditFields } from '@gadeuk/contracts/operators';

@@ -2,6 +2,7 @@ import type { AuditEntry, AuditFields, AuditQuery } from '@gadeuk/contracts/oper
 import type { List } from '@gadeuk/contracts/primitives';
 import { getEndOfSeoulDate, getStartOfSeoulDate } from '@gadeuk/contracts/seoul-time';
 import type { Database } from '../../database/connection';
+import { buildPage } from '../../utils/build-page';
 import { selectAuditParameters, selectAuditResult } from './audit-fields';
 
 const PAGE_SIZE = 100;
@@ -51,19 +52,21 @@ export async function listAuditEntries(
     .orderBy('entry.id', 'desc')
     .limit(PAGE_SIZE + 1);
   if (operatorKeyId) query = query.where('entry.operatorKeyId', '=', operatorKeyId);
-  if (cursor !== undefined) query = query.where('entry.id', '<=', cursor);
+  if (cursor) query = query.where('entry.id', '<', cursor);
   if (date) {
     query = query
       .where('entry.createdAt', '>=', getStartOfSeoulDate(date))
       .where('entry.createdAt', '<=', getEndOfSeoulDate(date));
   }
 
-  const rows = await query.execute();
-  const items = rows.slice(0, PAGE_SIZE).map((row) => ({
-    ...row,
-    parameters: row.parameters as AuditFields,
-    result: row.result as AuditFields,
-    createdAt: row.createdAt.toISOString(),
-  }));
-  return { items, nextCursor: rows[PAGE_SIZE]?.id.toString() };
+  return buildPage(await query.execute(), {
+    pageSize: PAGE_SIZE,
+    getCursor: (row) => row.id,
+    serializeRow: (row) => ({
+      ...row,
+      parameters: row.parameters as AuditFields,
+      result: row.result as AuditFields,
+      createdAt: row.createdAt.toISOString(),
+    }),
+  });
 }

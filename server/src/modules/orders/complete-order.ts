@@ -27,8 +27,15 @@ async function calculateFinalPrice(
   now: Date,
 ): Promise<OrderPrice> {
   const { userId, requestedAmount, memberDiscountPerLitre, discountLines } = order;
+  const { cards, coupons, pointBalance } = await getAvailableDiscounts(transaction, {
+    userId,
+    now,
+    completingOrder: order,
+  });
   return calculateOrderPrice({
-    ...(await getAvailableDiscounts(transaction, { userId, now, completingOrder: order })),
+    cards,
+    coupons,
+    pointBalance,
     requestedAmount,
     volumeMillilitres: convertToMillilitres(litres),
     isCompletion: true,

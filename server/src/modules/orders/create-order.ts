@@ -149,7 +149,6 @@ async function commitOrder(
   }
   const { id: paymentMethodId, kind, label, last4 } = paymentMethod;
   return serializeOrder({
-    ...row,
     currentStatus: row.status,
     station: terms.station,
     paymentMethodId,
@@ -157,6 +156,7 @@ async function commitOrder(
     paymentStatus: 'authorized',
     approvalNumber,
     settledAt: null,
+    ...row,
   });
 }
 

@@ -76,7 +76,6 @@ export function serializePumpPreset(row: OrderRow): PumpPreset {
 
 export function serializePosReceipt(row: OrderRow): PosReceipt {
   return {
-    ...serializePumpPreset(row),
     orderNumber: formatOrderNumber(row),
     litres: serializeLitres(row.volumeMillilitres),
     unitPrice: row.unitPrice,
@@ -86,6 +85,7 @@ export function serializePosReceipt(row: OrderRow): PosReceipt {
     shortfallAmount: row.shortfallAmount,
     pointsEarned: row.pointsEarned,
     endedAt: row.endedAt?.toISOString() ?? null,
+    ...serializePumpPreset(row),
   };
 }
 

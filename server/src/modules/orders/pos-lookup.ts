@@ -67,7 +67,8 @@ export async function lookUpReservation(
       .selectAll()
       .where('stationId', '=', stationId)
       .where('reservationCode', '=', reservationCode)
-      .where('status', '=', 'reserved')
+      // A literal, so that the prepared statement's plan can use the partial index of active codes.
+      .where('status', '=', sql.lit('reserved' as const))
       .where(buildCurrentStatusExpression(now), '!=', 'expired')
       .executeTakeFirst();
     if (!row) await recordMiss(transaction, { stationId, pumpId }, now);

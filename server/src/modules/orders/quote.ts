@@ -92,9 +92,11 @@ export async function calculateQuote(
   now: Date,
 ): Promise<Quote> {
   const { userId, requestedAmount, unitPrice, pointsToRedeem, memberDiscountPerLitre } = terms;
-  const discounts = await getAvailableDiscounts(database, { userId, now });
+  const { cards, coupons, pointBalance } = await getAvailableDiscounts(database, { userId, now });
   const price = calculateOrderPrice({
-    ...discounts,
+    cards,
+    coupons,
+    pointBalance,
     requestedAmount,
     volumeMillilitres: terms.requestedMillilitres,
     isCompletion: false,
@@ -109,7 +111,7 @@ export async function calculateQuote(
     grossAmount: price.grossAmount,
     discountLines: price.discountLines,
     estimatedCharge: price.charged,
-    pointBalance: discounts.pointBalance,
+    pointBalance,
     maxApplicablePoints: price.maxApplicablePoints,
     unusedCoupons: price.unusedCoupons,
   };

@@ -74,7 +74,7 @@ function listChangedPlaces(
       continue;
     }
 
-    const newPlace = { ...place, id: knownPlace?.id ?? randomUUID() };
+    const newPlace = { id: knownPlace?.id ?? randomUUID(), ...place };
     firstRowNumbersById.set(newPlace.id, rowNumber);
     if (isDeepStrictEqual(knownPlace, newPlace)) {
       report.unchangedCount += 1;

@@ -71,9 +71,9 @@ function parseNames(cells: PlaceCells): Pick<PlaceRow, 'name' | 'region' | 'alia
 export function parsePlaceRow(cells: PlaceCells): z.ZodSafeParseResult<PlaceRow> {
   const names = parseNames(cells);
   return placeRowSchema.safeParse({
-    ...names,
     kind: cells.kind || inferPlaceKind(names.name),
     lat: parseNumberCell(cells.lat ?? ''),
     lng: parseNumberCell(cells.lng ?? ''),
+    ...names,
   });
 }

@@ -61,9 +61,9 @@ export function rankCandidates<Item extends Candidate>(
 ): (Item & Ranking)[] {
   return candidates
     .map((candidate) => ({
-      ...candidate,
       score: calculateScore(candidate, candidates, orderCount),
       reason: selectReason(candidate, candidates, orderCount),
+      ...candidate,
     }))
     .sort(
       (first, second) => second.score - first.score || first.distanceMeters - second.distanceMeters,

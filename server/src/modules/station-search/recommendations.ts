@@ -78,6 +78,6 @@ export async function getRecommendations(
   }));
   const items = rankCandidates(candidates, history.recentOrderCount)
     .slice(0, RECOMMENDATION_COUNT)
-    .map(({ station, score, reason }) => ({ ...station, score, reason }));
+    .map(({ station, score, reason }) => ({ score, reason, ...station }));
   return { mode: 'personalized', fuelType, items };
 }

@@ -33,5 +33,5 @@ export async function getStation(
   const context = await getSearchContext(dependencies, userId);
   const station = context.index.findStation(stationId);
   if (!station) throw createNotFoundError('Station', stationId);
-  return { ...station, effectivePrices: calculateEffectivePrices(context, station) };
+  return { effectivePrices: calculateEffectivePrices(context, station), ...station };
 }

@@ -80,7 +80,7 @@ export class StationIndex {
   }
 
   findNearest({ position, brands, limit, ...filter }: NearestQuery): StationMatch[] {
-    const filters = brands?.length ? brands.map((brand) => ({ ...filter, brand })) : [filter];
+    const filters = brands?.length ? brands.map((brand) => ({ brand, ...filter })) : [filter];
     const matches: StationMatch[] = [];
     for (const brandFilter of filters) {
       const { stations, tree } = this.getTree(brandFilter);

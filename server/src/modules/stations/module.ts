@@ -1,8 +1,8 @@
 import type { ServerModule } from '../../server-module';
-import { registerOperatorRoutes } from './operator-routes';
+import { registerOperatorStationRoutes } from './operator-routes';
 import { registerPosKeyRoutes } from './pos-key-routes';
-import { registerPosRoutes } from './pos-routes';
+import { registerPosStationRoutes } from './pos-routes';
 
 export const stationsModule: ServerModule = {
-  routes: [registerOperatorRoutes, registerPosKeyRoutes, registerPosRoutes],
+  routes: [registerOperatorStationRoutes, registerPosKeyRoutes, registerPosStationRoutes],
 };

@@ -18,7 +18,7 @@ import { importStations, openStationFile } from './import/import-stations';
 import { getOperatorStation, listOperatorStations } from './station-queries';
 import { saveStation, updateStation } from './station-updates';
 
-export function registerOperatorRoutes(api: Api, { database, clock }: Dependencies): void {
+export function registerOperatorStationRoutes(api: Api, { database, clock }: Dependencies): void {
   api.get('/operator/stations', {
     config: { audience: 'operator' },
     schema: {

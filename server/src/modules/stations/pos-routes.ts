@@ -4,7 +4,7 @@ import type { Api } from '../../http/api';
 import { completePriceList } from './station-prices';
 import { updateStation } from './station-updates';
 
-export function registerPosRoutes(api: Api, { database, clock }: Dependencies): void {
+export function registerPosStationRoutes(api: Api, { database, clock }: Dependencies): void {
   api.put('/pos/prices', {
     config: { audience: 'pos' },
     schema: {

@@ -4,6 +4,7 @@ import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { DB, Stations } from '../../database/tables.generated';
 import { createNotFoundError } from '../../http/problem-error';
+import { buildPage } from '../../utils/build-page';
 import { acceptsOrdersExpression } from './accepts-orders';
 
 const PAGE_SIZE = 100;
@@ -41,8 +42,11 @@ export async function listOperatorStations(
     .orderBy('id')
     .limit(PAGE_SIZE + 1)
     .execute();
-  const items = rows.slice(0, PAGE_SIZE).map(serializeOperatorStation);
-  return { items, nextCursor: rows.length > PAGE_SIZE ? items.at(-1)?.id : undefined };
+  return buildPage(rows, {
+    pageSize: PAGE_SIZE,
+    getCursor: (row) => row.id,
+    serializeRow: serializeOperatorStation,
+  });
 }
 
 export async function assertStationExists(database: Database, stationId: string): Promise<void> {

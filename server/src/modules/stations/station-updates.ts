@@ -8,7 +8,7 @@ import { createValidationError } from '../../http/problem-error';
 import { completePriceList, mergePrices, recordPriceChanges } from './station-prices';
 import { getOperatorStation } from './station-queries';
 
-/** Takes the lock that every write to a station or POS key takes, so that what is read stays true. */
+/** Takes the lock of every write to a station or POS key, so that later reads cannot be stale. */
 export async function lockStations(transaction: Transaction): Promise<void> {
   await transaction
     .selectFrom('catalogRevisions')

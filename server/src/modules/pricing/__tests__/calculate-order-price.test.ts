@@ -136,6 +136,15 @@ describe('the coupon line', () => {
     expect(price.discountLines).toMatchObject([{ amount: 1_800 }, { amount: 4_770 }]);
   });
 
+  it('rounds 3% of 49,530 won down to 1,485', () => {
+    const price = calculatePrice({
+      unitPrice: 1651,
+      coupons: [buildCoupon({ type: 'percent', value: 3 })],
+    });
+
+    expect(price.discountLines).toMatchObject([{ amount: 1_485 }]);
+  });
+
   it('compares minSpend with the gross amount', () => {
     const price = calculatePrice({
       cards: [buildCard()],

@@ -1,5 +1,5 @@
 // The rows and stations of one address are matched together. PostgreSQL groups them, in a temporary
-// table, so that the process holds only one batch.
+// table, so that the process has only one batch in memory.
 import { sql } from 'kysely';
 import type { Transaction } from '../../../database/connection';
 import { fetchBatches } from '../../../database/fetch-batches';

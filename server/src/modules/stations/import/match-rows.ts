@@ -1,4 +1,5 @@
 import type { Transaction } from '../../../database/connection';
+import { appendToGroup } from '../../../utils/append-to-group';
 import { collectBatches } from '../../../utils/iterate-batches';
 import {
   type AddressGroup,
@@ -17,12 +18,6 @@ export interface RowMatch {
   row: ImportRow;
   station?: StoredStation;
   rejectionReason?: string;
-}
-
-function addToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
-  const group = groups.get(key);
-  if (group) group.push(item);
-  else groups.set(key, [item]);
 }
 
 function rejectAsAmbiguous(row: ImportRow, stations: StoredStation[]): RowMatch {
@@ -55,9 +50,9 @@ function matchAtAddress(
   const candidates = stations.filter((station) => !isClaimed(station));
   const candidatesByName = new Map<string | undefined, StoredStation[]>();
   for (const station of candidates)
-    addToGroup(candidatesByName, buildNameKey(station.name), station);
+    appendToGroup(candidatesByName, buildNameKey(station.name), station);
   const rowsByName = new Map<string | undefined, ImportRow[]>();
-  for (const row of rows) addToGroup(rowsByName, row.nameKey, row);
+  for (const row of rows) appendToGroup(rowsByName, row.nameKey, row);
 
   const remainingStations = candidates.filter(({ name }) => !rowsByName.has(buildNameKey(name)));
   const remainingStationsWithoutId = remainingStations.filter(({ externalId }) => !externalId);
@@ -96,8 +91,8 @@ async function matchBatchById(
   const stationsById = new Map<string, StoredStation[]>();
   const ids = rows.flatMap((row) => row.ids);
   for (const station of await findStoredStations(transaction, ids)) {
-    addToGroup(stationsById, station.id, station);
-    if (station.externalId) addToGroup(stationsById, station.externalId, station);
+    appendToGroup(stationsById, station.id, station);
+    if (station.externalId) appendToGroup(stationsById, station.externalId, station);
   }
 
   const matches: RowMatch[] = [];

@@ -35,7 +35,7 @@ export interface ImportRow {
   ids: string[];
   addressKey?: string;
   nameKey?: string;
-  /** Holds only the fields that the row has a value for. */
+  /** Only the fields that the row has a value for. */
   update: Omit<StationUpdate, 'externalId'>;
 }
 
