@@ -41,6 +41,19 @@ it("reserves an active order's discounts against other quotes", async () => {
   });
 });
 
+it("keeps a fueling order's discounts reserved after expiresAt", async () => {
+  const { user, station, order } = await createDiscountedOrder();
+  await startTestFueling(station, order);
+
+  server.clock.advanceSeconds(31 * 60);
+
+  expect((await user.api.get('/benefits')).body).toMatchObject({
+    remainingCardBenefit: 182,
+    coupons: [],
+    pointBalance: 500,
+  });
+});
+
 it('consumes the final lines and adds the earned points at completion', async () => {
   const { user, station, order } = await createDiscountedOrder();
 

@@ -104,15 +104,34 @@ describe('expiry', () => {
     });
   });
 
-  it('refuses lookup, fueling and cancellation before the job has run', async () => {
+  it('returns 404 for a lookup before the job has run', async () => {
     const { user, station } = await createUserAndStation(server);
-    const { id, reservationCode } = await createTestOrder(user, station);
-
+    const { reservationCode } = await createTestOrder(user, station);
     server.clock.advanceSeconds(30 * 60);
 
-    expect((await station.pos.post('/pos/lookup', { reservationCode })).status).toBe(404);
-    expect((await station.pos.post(`/orders/${id}/fueling`)).status).toBe(409);
-    expect((await user.api.post(`/orders/${id}/cancel`)).status).toBe(409);
+    const response = await station.pos.post('/pos/lookup', { reservationCode });
+
+    expect(response.status).toBe(404);
+  });
+
+  it('returns 409 for fueling before the job has run', async () => {
+    const { user, station } = await createUserAndStation(server);
+    const { id } = await createTestOrder(user, station);
+    server.clock.advanceSeconds(30 * 60);
+
+    const response = await station.pos.post(`/orders/${id}/fueling`);
+
+    expect(response.status).toBe(409);
+  });
+
+  it('returns 409 for a cancellation before the job has run', async () => {
+    const { user, station } = await createUserAndStation(server);
+    const { id } = await createTestOrder(user, station);
+    server.clock.advanceSeconds(30 * 60);
+
+    const response = await user.api.post(`/orders/${id}/cancel`);
+
+    expect(response.status).toBe(409);
   });
 
   it('voids the authorization', async () => {
