@@ -14,6 +14,12 @@ export const consentsSchema = z.object({
 });
 export type Consents = z.infer<typeof consentsSchema>;
 
+/** `PUT /me/consents`. An optional consent that is left out is not granted. */
+export const consentsRequestSchema = consentsSchema.extend({
+  location: z.boolean().default(false),
+  marketing: z.boolean().default(false),
+});
+
 /** The effective date of the text behind each consent. It is stored with the user's answer. */
 export const CONSENT_VERSIONS: Record<keyof Consents, string> = {
   terms: '2027-01-01',

@@ -37,10 +37,3 @@ export const pointEntrySchema = z.object({
   createdAt: dateTimeSchema,
 });
 export type PointEntry = z.infer<typeof pointEntrySchema>;
-
-export const pointEntryQuerySchema = z.object({
-  cursor: z
-    .string()
-    .regex(/^\d{1,15}$/, 'must be the nextCursor of an earlier response')
-    .optional(),
-});

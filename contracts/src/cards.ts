@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createDigitsSchema } from './digits';
+import { createDigitsSchema, typedNumberSchema } from './digits';
 import { createTextSchema, dateSchema, slugSchema, uuidSchema, wonSchema } from './primitives';
 
 export const CARD_NUMBER_LENGTH = 16;
@@ -72,7 +72,9 @@ export const cardIssueResultSchema = z.object({
   items: z.array(z.object({ number: z.string(), pin: z.string() })),
 });
 
-export const cardLookupRequestSchema = z.object({ barcodeValue: createTextSchema(64) });
+export const cardLookupRequestSchema = z.object({
+  barcodeValue: typedNumberSchema.pipe(createTextSchema(64)),
+});
 
 export const cardLookupResultSchema = membershipCardSchema
   .pick({ tier: true, expiry: true, discountPerLitre: true, remainingBenefit: true })

@@ -1,10 +1,14 @@
 import { z } from 'zod';
 
-/** Exactly `digitCount` digits, as typed or pasted: grouped by spaces or hyphens, or full-width. */
+/** A number as typed or pasted: grouped by spaces or hyphens, or in full-width digits. */
+export const typedNumberSchema = z
+  .string()
+  .normalize('NFKC')
+  .overwrite((text) => text.replace(/[\s\u200b-\u2015-]/g, ''));
+
 export function createDigitsSchema(digitCount: number): z.ZodString {
-  return z
-    .string()
-    .normalize('NFKC')
-    .overwrite((text) => text.replace(/[\s\u200b-\u2015-]/g, ''))
-    .regex(new RegExp(`^\\d{${digitCount}}$`), `must have ${digitCount} digits`);
+  return typedNumberSchema.regex(
+    new RegExp(`^\\d{${digitCount}}$`),
+    `must have ${digitCount} digits`,
+  );
 }

@@ -1,6 +1,4 @@
-import { countDaysBetween, getSeoulDate } from './seoul-time';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { countDaysBetween, DAY_MS, getSeoulDate } from './seoul-time';
 
 export const DELETION_DELAY_DAY_COUNT = 30;
 

@@ -33,10 +33,20 @@ export type OperatorEvent = z.infer<typeof operatorEventSchema>;
 /** The `reason` of an `event_not_joinable` problem. */
 export type EventRefusalReason = 'event_ended' | 'joining_disabled' | 'reward_already_claimed';
 
-const eventTimeSchema = dateTimeSchema.refine((time) => {
-  const year = new Date(time).getUTCFullYear();
-  return year >= 1970 && year <= 9999;
-}, 'must be in the years 1970 to 9999');
+/** ISO 8601 also allows `09:00+0900` for `09:00:00+09:00`. */
+function expandIsoTime(time: string): string {
+  return time.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
+
+const eventTimeSchema = z
+  .string()
+  .overwrite(expandIsoTime)
+  .meta({ format: 'date-time' })
+  .pipe(dateTimeSchema)
+  .refine((time) => {
+    const year = new Date(time).getUTCFullYear();
+    return year >= 1970 && year <= 9999;
+  }, 'must be in the years 1970 to 9999');
 
 export const eventInputSchema = z
   .object({

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { paymentStatusSchema } from './payments';
 import {
+  createOptionalSchema,
   createTextSchema,
   dateSchema,
   dateTimeSchema,
@@ -8,22 +9,16 @@ import {
   uuidSchema,
   wonSchema,
 } from './primitives';
-import { countDaysBetween } from './seoul-time';
 import { phoneSchema } from './verification';
-
-const MAX_SETTLEMENT_DAY_COUNT = 366;
 
 const reportDateSchema = dateSchema.regex(/^2/, 'must be in the years 2000 to 2999');
 
 /** `GET /operator/payments`, newest first. */
 export const paymentSearchQuerySchema = z.object({
-  phone: phoneSchema.optional(),
-  last4: z
-    .string()
-    .regex(/^\d{4}$/, 'must be 4 digits')
-    .optional(),
-  date: reportDateSchema.optional(),
-  cursor: uuidSchema.optional(),
+  phone: createOptionalSchema(phoneSchema),
+  last4: createOptionalSchema(z.string().regex(/^\d{4}$/, 'must be 4 digits')),
+  date: createOptionalSchema(reportDateSchema),
+  cursor: createOptionalSchema(uuidSchema),
 });
 export type PaymentSearchQuery = z.infer<typeof paymentSearchQuerySchema>;
 
@@ -76,7 +71,7 @@ export const operatorOrderParamsSchema = z.object({
 export const operatorReasonSchema = z.object({ reason: createTextSchema(200) });
 
 /** `GET /operator/reconciliation`. `from` limits `shortfall` and `priceDeviation` items only. */
-export const reconciliationQuerySchema = z.object({ from: reportDateSchema.optional() });
+export const reconciliationQuerySchema = z.object({ from: createOptionalSchema(reportDateSchema) });
 export type ReconciliationQuery = z.infer<typeof reconciliationQuerySchema>;
 
 export const reconciliationItemSchema = z.object({
@@ -110,13 +105,10 @@ export const settlementQuerySchema = z
   .object({
     from: reportDateSchema,
     to: reportDateSchema,
-    stationId: slugSchema.optional(),
+    stationId: createOptionalSchema(slugSchema),
     format: z.enum(['json', 'csv']).default('json'),
   })
-  .refine(({ from, to }) => from <= to && countDaysBetween(from, to) < MAX_SETTLEMENT_DAY_COUNT, {
-    path: ['to'],
-    error: `must be 0 to ${MAX_SETTLEMENT_DAY_COUNT - 1} days after from`,
-  });
+  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'must not be before from' });
 export type SettlementQuery = z.infer<typeof settlementQuerySchema>;
 
 export const settlementSchema = z.object({

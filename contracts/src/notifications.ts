@@ -30,13 +30,6 @@ export const notificationSchema = z.discriminatedUnion('type', [
 ]);
 export type Notification = z.infer<typeof notificationSchema>;
 
-export const notificationListQuerySchema = z.object({
-  cursor: z
-    .string()
-    .regex(/^\d{1,15}$/, 'must be the nextCursor of a previous page')
-    .optional(),
-});
-
 /** Newest first. `unreadCount` covers every page. */
 export const notificationListSchema = createListSchema(notificationSchema).extend({
   unreadCount: z.int(),

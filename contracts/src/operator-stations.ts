@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { koreanLatitudeSchema, koreanLongitudeSchema } from './coordinates';
 import { fuelTypeSchema, MAX_UNIT_PRICE, MIN_UNIT_PRICE } from './fuel';
-import { createTextSchema, dateTimeSchema, slugSchema, uuidSchema } from './primitives';
+import {
+  createOptionalSchema,
+  createTextSchema,
+  dateTimeSchema,
+  slugSchema,
+  uuidSchema,
+} from './primitives';
 import { type Brand, BRANDS, stationSchema } from './stations';
 
 const MAX_MEMBER_DISCOUNT_PER_LITRE = 1_000;
@@ -76,8 +82,8 @@ export const operatorStationSchema = stationSchema
 export type OperatorStation = z.infer<typeof operatorStationSchema>;
 
 export const operatorStationsQuerySchema = z.object({
-  q: z.literal('').or(createTextSchema(100)).optional(),
-  cursor: slugSchema.optional(),
+  q: createOptionalSchema(createTextSchema(100)),
+  cursor: createOptionalSchema(slugSchema),
 });
 export type OperatorStationsQuery = z.infer<typeof operatorStationsQuerySchema>;
 

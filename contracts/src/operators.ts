@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { userSchema } from './accounts';
 import {
-  createQueryNumberSchema,
+  createOptionalSchema,
   createTextSchema,
   dateSchema,
   dateTimeSchema,
+  serialCursorSchema,
   uuidSchema,
 } from './primitives';
 import { phoneSchema } from './verification';
@@ -24,9 +25,9 @@ export const createdOperatorKeySchema = operatorKeySchema.extend({ key: z.string
 export type CreatedOperatorKey = z.infer<typeof createdOperatorKeySchema>;
 
 export const auditQuerySchema = z.object({
-  operatorKeyId: uuidSchema.optional(),
-  date: dateSchema.optional(),
-  cursor: createQueryNumberSchema(z.int().min(0)).optional(),
+  operatorKeyId: createOptionalSchema(uuidSchema),
+  date: createOptionalSchema(dateSchema),
+  cursor: serialCursorSchema,
 });
 export type AuditQuery = z.infer<typeof auditQuerySchema>;
 

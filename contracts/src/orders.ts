@@ -3,8 +3,10 @@ import { discountTypeSchema } from './benefits';
 import { fuelTypeSchema, litresSchema } from './fuel';
 import { paymentMethodKindSchema, paymentStatusSchema } from './payments';
 import {
+  createOptionalSchema,
   createQueryNumberSchema,
   dateTimeSchema,
+  serialCursorSchema,
   slugSchema,
   uuidSchema,
   wonSchema,
@@ -15,6 +17,7 @@ export const MIN_ORDER_AMOUNT = 5_000;
 export const MAX_ORDER_AMOUNT = 300_000;
 export const ORDER_AMOUNT_STEP = 1_000;
 export const FULL_TANK_AMOUNT = 150_000;
+export const RESERVATION_CODE_LENGTH = 6;
 export const RESERVATION_DURATION_MS = 30 * 60 * 1000;
 
 export const requestedAmountSchema = z
@@ -164,13 +167,14 @@ export type OrderSummary = z.infer<typeof orderSummarySchema>;
 /** `GET /orders`, newest first. */
 export const orderListQuerySchema = z.object({
   /** One status, or a comma-separated list. */
-  status: z
-    .string()
-    .max(100)
-    .transform((list) => list.split(',').map((status) => status.trim()))
-    .pipe(z.array(orderStatusSchema))
-    .optional(),
-  cursor: createQueryNumberSchema(z.int().min(1)).optional(),
+  status: createOptionalSchema(
+    z
+      .string()
+      .max(100)
+      .transform((list) => list.split(',').map((status) => status.trim()))
+      .pipe(z.array(orderStatusSchema)),
+  ),
+  cursor: serialCursorSchema,
   limit: createQueryNumberSchema(z.int().min(1).max(100)).optional(),
 });
 export type OrderListQuery = z.infer<typeof orderListQuerySchema>;

@@ -1,19 +1,20 @@
 import { z } from 'zod';
+import { createDigitsSchema } from './digits';
 import { fuelTypeSchema, litresSchema, unitPriceSchema } from './fuel';
-import { discountLineSchema, fuelOrderSchema } from './orders';
-import { createTextSchema, uuidSchema } from './primitives';
+import { discountLineSchema, fuelOrderSchema, RESERVATION_CODE_LENGTH } from './orders';
+import { createOptionalSchema, createTextSchema, uuidSchema } from './primitives';
 
-const pumpIdSchema = createTextSchema(40);
+const pumpIdSchema = createOptionalSchema(createTextSchema(40));
 
 export const posLookupRequestSchema = z.object({
-  reservationCode: z.string().regex(/^\d{6}$/, 'must be a string of 6 digits'),
-  pumpId: pumpIdSchema.optional(),
+  reservationCode: createDigitsSchema(RESERVATION_CODE_LENGTH),
+  pumpId: pumpIdSchema,
 });
 export type PosLookupRequest = z.infer<typeof posLookupRequestSchema>;
 
 export const fuelingRequestSchema = z.object({
-  pumpId: pumpIdSchema.optional(),
-  fuelType: fuelTypeSchema.optional(),
+  pumpId: pumpIdSchema,
+  fuelType: createOptionalSchema(fuelTypeSchema),
 });
 export type FuelingRequest = z.infer<typeof fuelingRequestSchema>;
 

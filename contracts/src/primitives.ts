@@ -34,6 +34,25 @@ export function createQueryNumberSchema(rangeSchema: z.ZodNumber): z.ZodType<num
   return z.string().trim().min(1, 'must be a number').transform(Number).pipe(rangeSchema);
 }
 
+/** An optional value. Many clients write one that is not set as `null` or as an empty string. */
+export function createOptionalSchema<Value>(
+  schema: z.ZodType<Value>,
+): z.ZodOptional<z.ZodType<Value | undefined>> {
+  return z
+    .preprocess((value) => (value === null || value === '' ? undefined : value), schema.optional())
+    .optional();
+}
+
+/** The cursor of a list that is ordered by a serial ID or a sequence number. */
+export const serialCursorSchema = createOptionalSchema(
+  z
+    .string()
+    .regex(/^[1-9]\d{0,14}$/, 'must be the nextCursor of an earlier response')
+    .transform(Number),
+);
+
+export const pageQuerySchema = z.object({ cursor: serialCursorSchema });
+
 export const queryBooleanSchema = z.stringbool({ truthy: ['true'], falsy: ['false'] });
 
 /** Every operator mutation accepts it: a dry run returns the real response and changes nothing. */

@@ -1,6 +1,6 @@
 // Korea has no daylight saving time, so a fixed offset is exact and needs no time zone data.
 const SEOUL_OFFSET_MS = 9 * 60 * 60 * 1000;
-const DAY_MS = 24 * 60 * 60 * 1000;
+export const DAY_MS = 24 * 60 * 60 * 1000;
 
 function formatSeoulIsoString(time: Date): string {
   return new Date(time.getTime() + SEOUL_OFFSET_MS).toISOString();

@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import { fuelPricesSchema, fuelTypeSchema } from './fuel';
 import {
+  createOptionalSchema,
   createQueryNumberSchema,
   dateSchema,
   dateTimeSchema,
   queryBooleanSchema,
   wonSchema,
 } from './primitives';
+import { DAY_MS } from './seoul-time';
 
 export const BRANDS = [
   'sk',
@@ -46,7 +48,7 @@ export const stationSchema = stationSummarySchema.extend({
 });
 export type Station = z.infer<typeof stationSchema>;
 
-const STALE_PRICE_AGE_MS = 3 * 24 * 60 * 60 * 1000;
+const STALE_PRICE_AGE_MS = 3 * DAY_MS;
 
 /** A price older than 3 days is shown with its age and cannot be labelled lowest. */
 export function isPriceStale(updatedAt: string, now: Date): boolean {
@@ -75,13 +77,20 @@ export const stationsQuerySchema = positionQuerySchema.safeExtend({
   /** Comma-separated. */
   brand: z
     .string()
-    .transform((brands) => [...new Set(brands.split(/[,\s]+/).filter(Boolean))])
+    .transform((brands) => [
+      ...new Set(
+        brands
+          .toLowerCase()
+          .split(/[,\s]+/)
+          .filter(Boolean),
+      ),
+    ])
     .pipe(z.array(brandSchema))
     .optional(),
-  fuel: fuelTypeSchema.optional(),
+  fuel: createOptionalSchema(fuelTypeSchema),
   /** For `self` and `wash`, `false` is the same as no filter. */
-  self: queryBooleanSchema.optional(),
-  wash: queryBooleanSchema.optional(),
+  self: createOptionalSchema(queryBooleanSchema),
+  wash: createOptionalSchema(queryBooleanSchema),
   limit: createQueryNumberSchema(z.int().min(1).max(MAX_STATION_LIMIT)).default(
     DEFAULT_STATION_LIMIT,
   ),
@@ -90,7 +99,7 @@ export type StationsQuery = z.infer<typeof stationsQuerySchema>;
 
 export const recommendationsQuerySchema = positionQuerySchema.safeExtend({
   /** Defaults to `defaultFuelType`, then to the last completed order's fuel, then to gasoline. */
-  fuel: fuelTypeSchema.optional(),
+  fuel: createOptionalSchema(fuelTypeSchema),
 });
 export type RecommendationsQuery = z.infer<typeof recommendationsQuerySchema>;
 

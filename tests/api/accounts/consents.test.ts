@@ -26,6 +26,18 @@ it('saves consents without changing the member level', async () => {
   expect(response.body).toMatchObject({ memberLevel: 'basic', consents: REQUIRED_CONSENTS });
 });
 
+it('does not grant an optional consent that the request leaves out', async () => {
+  const user = await createTestUser(server, { consents: NO_CONSENTS });
+
+  const response = await user.api.put('/me/consents', {
+    terms: true,
+    privacy: true,
+    isAge14OrOver: true,
+  });
+
+  expect(response.body.consents).toEqual(REQUIRED_CONSENTS);
+});
+
 it('records each granted consent with its version and time', async () => {
   const user = await createTestUser(server, { consents: NO_CONSENTS });
 

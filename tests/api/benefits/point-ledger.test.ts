@@ -28,7 +28,7 @@ it('continues after the cursor when an entry is added between pages', async () =
   expect(lastPage.body.nextCursor).toBeUndefined();
 });
 
-it.each(['', 'abc', '99999999999999999999'])('returns 400 for the cursor "%s"', async (cursor) => {
+it.each(['0', 'abc', '99999999999999999999'])('returns 400 for the cursor "%s"', async (cursor) => {
   const user = await createTestUser(server);
 
   const response = await user.api.get(`/points?cursor=${cursor}`);

@@ -58,6 +58,18 @@ it("returns a scanned card's terms and no personal data to the POS", async () =>
   });
 });
 
+it('ignores the hyphens in a barcodeValue that an attendant types', async () => {
+  const user = await createTestUser(server);
+  await createTestMembershipCard(server, user.id, { barcodeValue: '9410000000002001' });
+  const station = await createTestStation(server);
+
+  const response = await station.pos.post('/pos/cards/lookup', {
+    barcodeValue: '9410-0000-0000-2001',
+  });
+
+  expect(response.body.tier).toBe('Gold');
+});
+
 it('reports a scanned card as expired after its expiry', async () => {
   const user = await createTestUser(server);
   const { barcodeValue } = await createTestMembershipCard(server, user.id, {

@@ -81,6 +81,15 @@ it('removes the reward when an edit omits it', async () => {
   expect(response.body.reward).toBeNull();
 });
 
+it.each(['2027-01-01T09:00+09:00', '2027-01-01T09:00:00+0900'])(
+  'accepts the ISO 8601 time %s',
+  async (startAt) => {
+    const response = await publishEvent(server, 'new-year', { startAt });
+
+    expect(response.body.startAt).toBe('2027-01-01T00:00:00.000Z');
+  },
+);
+
 it('saves no event in a dry run', async () => {
   const response = await server.operator.put('/operator/events/new-year?dryRun=true', EVENT_FIELDS);
 

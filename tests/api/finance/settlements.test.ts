@@ -56,6 +56,15 @@ it('settles an order on the date of its completion in Seoul', async () => {
   expect(nextDay.body.items).toMatchObject([{ owedAmount: 49_500 }]);
 });
 
+it('covers a period of several years', async () => {
+  const { user, station } = await createUserAndStation(server);
+  await completeTestOrder(station, await createTestOrder(user, station));
+
+  const response = await server.operator.get('/operator/settlements?from=2020-01-01&to=2029-12-31');
+
+  expect(response.body.items).toMatchObject([{ owedAmount: 49_500 }]);
+});
+
 it('filters by stationId', async () => {
   const { user, station } = await createUserAndStation(server);
   const otherStation = await createTestStation(server);
@@ -82,7 +91,6 @@ it('exports CSV in which a station name cannot become a formula', async () => {
 it.each([
   ['to=2027-01-08', 'from'],
   ['from=2027-01-09&to=2027-01-08', 'to'],
-  ['from=2026-01-01&to=2027-01-08', 'to'],
 ])('returns 400 for %s and names %s', async (query, field) => {
   const response = await server.operator.get(`/operator/settlements?${query}`);
 

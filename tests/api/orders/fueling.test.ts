@@ -6,21 +6,25 @@ import { setUpTestServer } from '../../support/test-server';
 
 const server = setUpTestServer();
 
-it('starts fueling without a request body', async () => {
-  const { user, station } = await createUserAndStation(server);
-  const order = await createTestOrder(user, station);
+it.each([undefined, { pumpId: null, fuelType: null }])(
+  'starts fueling with the body %j',
+  async (body) => {
+    const { user, station } = await createUserAndStation(server);
+    const order = await createTestOrder(user, station);
 
-  const response = await station.pos.post(`/orders/${order.id}/fueling`);
+    const response = await station.pos.post(`/orders/${order.id}/fueling`, body);
 
-  expect(response).toMatchObject({ status: 200, body: { status: 'fueling' } });
-});
+    expect(response).toMatchObject({ status: 200, body: { status: 'fueling' } });
+  },
+);
 
 it.each([
   [{ pumpId: '3' }, { pumpId: '3' }, 200],
   [{ pumpId: '3' }, { pumpId: '4' }, 409],
   [{ pumpId: '3' }, {}, 409],
   [{}, {}, 409],
-])('after %o, answers a second request %o with %i', async (firstBody, secondBody, status) => {
+  [{ pumpId: null }, { pumpId: null }, 409],
+])('after %o, a second request %o gets status %i', async (firstBody, secondBody, status) => {
   const { user, station } = await createUserAndStation(server);
   const order = await createTestOrder(user, station);
   await station.pos.post(`/orders/${order.id}/fueling`, firstBody);

@@ -34,6 +34,16 @@ it("returns the pump's preset and no personal data", async () => {
   });
 });
 
+it('ignores the space in a code that is typed as the app shows it', async () => {
+  const { user, station } = await createUserAndStation(server);
+  const order = await createTestOrder(user, station);
+  const reservationCode = order.reservationCode!.replace(/^\d{3}/, '$& ');
+
+  const response = await station.pos.post('/pos/lookup', { reservationCode });
+
+  expect(response.body.orderId).toBe(order.id);
+});
+
 it('returns 404 for the code of another station', async () => {
   const { user, station } = await createUserAndStation(server);
   const { reservationCode } = await createTestOrder(user, station);
@@ -62,7 +72,7 @@ it('returns 400 for a code that is sent as a number', async () => {
   expect(response.body).toMatchObject({ status: 400, errors: [{ field: 'reservationCode' }] });
 });
 
-it('answers only 10 of 25 concurrent misses', async () => {
+it('evaluates only 10 of 25 concurrent misses', async () => {
   const station = await createTestStation(server);
 
   const responses = await sendMisses(station.pos, 25);

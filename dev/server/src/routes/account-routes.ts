@@ -1,5 +1,6 @@
 import { providerSchema } from '@gadeuk/contracts/accounts';
-import { createTextSchema } from '@gadeuk/contracts/primitives';
+import { createOptionalSchema, createTextSchema } from '@gadeuk/contracts/primitives';
+import { phoneSchema } from '@gadeuk/contracts/verification';
 import type { Api } from '@gadeuk/server/http/api';
 import { signIn } from '@gadeuk/server/modules/accounts/sessions';
 import { z } from 'zod';
@@ -12,7 +13,7 @@ export function registerAccountRoutes(server: Api, dependencies: DevDependencies
   });
 
   server.get('/dev/sms', {
-    schema: { querystring: z.object({ phone: z.string().optional() }) },
+    schema: { querystring: z.object({ phone: createOptionalSchema(phoneSchema) }) },
     handler: ({ query }) => ({
       items: dependencies.smsGateway.messages.filter(
         ({ phone }) => !query.phone || phone === query.phone,
