@@ -56,7 +56,7 @@ async function createUserWithRowsInEveryTable() {
   return user;
 }
 
-// Fails for a new table with a user ID until the fixture fills it, so the tests below cover it.
+// Fails for a new table with a user ID until the fixture has its row, so the tests below cover it.
 it('has a fixture row in every table that references users', async () => {
   const user = await createUserWithRowsInEveryTable();
 
@@ -64,8 +64,8 @@ it('has a fixture row in every table that references users', async () => {
     select conrelid::regclass::text as name from pg_constraint where confrelid = 'users'::regclass
   `.execute(server.database);
 
-  const filledTables = await findTablesContaining(server, user.id);
-  expect(rows.filter(({ name }) => !filledTables.includes(name))).toEqual([]);
+  const populatedTables = await findTablesContaining(server, user.id);
+  expect(rows.filter(({ name }) => !populatedTables.includes(name))).toEqual([]);
 });
 
 it.each(Object.entries(IDENTITY))('leaves %s in no table', async (_field, value) => {

@@ -59,7 +59,7 @@ it('returns card_checksum_invalid when the number fails the Luhn check', async (
   expect(response.body).toMatchObject({ status: 422, code: 'card_checksum_invalid' });
 });
 
-it('returns the same error for an unknown number and a wrong PIN', async () => {
+it('returns the same error for an unknown number and an incorrect PIN', async () => {
   const user = await createTestUser(server);
   const credentials = await issueGoldCard(server);
 
@@ -97,7 +97,7 @@ it("returns card_already_linked for another user's card", async () => {
   expect(response.body).toMatchObject({ status: 409, code: 'card_already_linked' });
 });
 
-it('does not reveal that a card is linked when the PIN is wrong', async () => {
+it('does not reveal that a card is linked when the PIN is incorrect', async () => {
   const owner = await createTestUser(server);
   const credentials = await issueGoldCard(server);
   await owner.api.post('/cards/register', credentials);

@@ -89,7 +89,7 @@ it('does not notify for a redeemed wash coupon', async () => {
   expect((await user.api.get('/notifications')).body.items).toEqual([]);
 });
 
-it('notifies for more coupons than one batch holds', async () => {
+it('notifies for more coupons than the batch size', async () => {
   const user = await createTestUser(server);
   await sql`
     insert into wash_coupons (user_id, title, valid_to, created_at)

@@ -48,7 +48,7 @@ it('returns the same order as GET /orders/:id', async () => {
   expect(await getTestOrder(user, order)).toEqual(order);
 });
 
-it('answers each of three concurrent polls with its own order', async () => {
+it('returns its own order to each of three concurrent polls', async () => {
   const contexts = await Promise.all([1, 2, 3].map(() => createUserAndStation(server)));
   const orders = await Promise.all(
     contexts.map(({ user, station }) => createTestOrder(user, station)),

@@ -13,7 +13,7 @@ function queueReservationCodes(codes: string[]) {
   );
 }
 
-it('draws another code when an active order of the station has the first', async () => {
+it('generates another code when an active order of the station has the first', async () => {
   const { user, station } = await createUserAndStation(server);
   const { user: otherUser } = await createUserAndStation(server);
   queueReservationCodes(['000042', '000042', '000043']);

@@ -79,7 +79,7 @@ it.each([
   [59, 409],
   [60, 201],
 ])(
-  'with a payment pending for %i s, answers another order with %i',
+  'with a payment pending for %i s, responds to another order with %i',
   async (secondCount, status) => {
     const { user, station, finishRequest } = await startPausedOrder('after');
     server.clock.advanceSeconds(secondCount);

@@ -92,7 +92,7 @@ describe.each([
     });
   });
 
-  it('answers a repeated reference with its first result', async () => {
+  it('returns the first result for a repeated reference', async () => {
     const first = await gateway.authorizePayment(AUTHORIZATION);
 
     expect(await gateway.authorizePayment(AUTHORIZATION)).toEqual(first);

@@ -74,7 +74,7 @@ it('does not restore a removed method from its setup', async () => {
 it.each([
   [TEST_CARD_NUMBERS.tok_approve, 201],
   [TEST_CARD_NUMBERS.tok_insufficient_funds, 402],
-])('answers an order with card %s with %i', async (number, status) => {
+])('responds to an order with card %s with %i', async (number, status) => {
   const user = await createTestUser(server);
   const station = await createTestStation(server);
   const { setupId } = await submitCard(user, { number });

@@ -179,7 +179,7 @@ it('matches by 고유번호 in a later batch before the address in an earlier on
   expect(await listStoredStations(server)).toMatchObject([{ prices: { gasoline: 1800 } }]);
 });
 
-it('creates the stations of more addresses than one batch holds', async () => {
+it('creates the stations of more addresses than the batch size', async () => {
   const lines = FILLER_LINES.map((line) => `${line},37.5,127`);
 
   const report = await importLines(server, [

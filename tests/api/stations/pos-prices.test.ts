@@ -21,7 +21,7 @@ it('refreshes updatedAt when the prices are unchanged', async () => {
   expect(response.body.updatedAt).toBe('2027-01-08T00:01:00.000Z');
 });
 
-it("leaves another station's prices alone", async () => {
+it("does not change another station's prices", async () => {
   const station = await createTestStation(server);
   await createTestStation(server, { id: 'other', prices: { gasoline: 1650 } });
 

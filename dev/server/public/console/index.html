@@ -86,8 +86,8 @@
               </fieldset>
             </form>
             <div class="row equal">
-              <button id="start-fill" class="button primary" disabled>Start fill</button>
-              <button id="stop-fill" class="button" disabled>Stop early</button>
+              <button id="start-fueling" class="button primary" disabled>Start fill</button>
+              <button id="stop-fueling" class="button" disabled>Stop early</button>
             </div>
             <output id="pump-status" class="status" aria-label="Pump status"></output>
           </section>

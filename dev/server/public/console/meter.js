@@ -1,7 +1,7 @@
 import { formatWon } from './format.js';
 
 /** Longer than the app's 3 s polling interval, so that the app shows the fueling state. */
-const FILL_DURATION_MS = 6_000;
+const FUELING_DURATION_MS = 6_000;
 const TICK_INTERVAL_MS = 50;
 
 const amountElement = document.getElementById('meter-amount');
@@ -23,7 +23,7 @@ export function runMeter({ limitMillilitres, unitPrice, signal }) {
   const startTime = performance.now();
   return new Promise((resolve) => {
     const intervalId = setInterval(() => {
-      const progress = Math.min(1, (performance.now() - startTime) / FILL_DURATION_MS);
+      const progress = Math.min(1, (performance.now() - startTime) / FUELING_DURATION_MS);
       const litres = Math.floor(limitMillilitres * progress) / 1000;
       showReading({ litres, unitPrice, progress });
       if (progress < 1 && !signal.aborted) return;

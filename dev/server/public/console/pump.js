@@ -17,8 +17,8 @@ const codeForm = document.getElementById('code-form');
 const codeFields = document.getElementById('code-fields');
 const codeInput = document.getElementById('code-input');
 const useCodeButton = document.getElementById('use-code');
-const startButton = document.getElementById('start-fill');
-const stopButton = document.getElementById('stop-fill');
+const startButton = document.getElementById('start-fueling');
+const stopButton = document.getElementById('stop-fueling');
 const statusElement = document.getElementById('pump-status');
 
 /** `preset` is set by a lookup, and `stopController` while the pump is dispensing. */

@@ -22,7 +22,7 @@ async function lookUpCard() {
   return `${card.tier} card: ${formatWon(card.remainingBenefit)} left, ${validity} ${card.expiry}`;
 }
 
-/** Fills each suggestion in once, so that polling does not overwrite typed text. */
+/** Sets each suggested value once, so that polling does not overwrite typed text. */
 function suggestValue(input, value) {
   if (!value || value === input.dataset.suggestion) return;
   input.dataset.suggestion = value;

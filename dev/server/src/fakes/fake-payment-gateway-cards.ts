@@ -23,7 +23,7 @@ export const TEST_CARD_NUMBERS: Record<TestToken, string> = {
 };
 
 /** The one `passwordPrefix` that the card endpoint refuses. */
-const WRONG_PASSWORD_PREFIX = '99';
+const INVALID_PASSWORD_PREFIX = '99';
 
 export function getTestToken(cardNumber: string): TestToken {
   return TEST_TOKENS.find((token) => TEST_CARD_NUMBERS[token] === cardNumber) ?? 'tok_approve';
@@ -37,7 +37,7 @@ export function findCardRefusal(card: CardDetails, now: Date): CardRefusal | und
   if (`20${year}-${month}-31` < getSeoulDate(now)) {
     return { reason: 'card_expired', message: '유효기간이 지난 카드입니다' };
   }
-  if (card.passwordPrefix === WRONG_PASSWORD_PREFIX) {
+  if (card.passwordPrefix === INVALID_PASSWORD_PREFIX) {
     return { reason: 'invalid_credentials', message: '비밀번호 또는 생년월일이 일치하지 않습니다' };
   }
   return undefined;

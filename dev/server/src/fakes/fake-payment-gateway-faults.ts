@@ -2,7 +2,7 @@ import type { PaymentGateway } from '@gadeuk/server/modules/payments/payment-gat
 
 export type GatewayOperation = keyof PaymentGateway;
 
-/** Stands between a call and the gateway's ledger. `applyCall` is what the gateway would do. */
+/** Intercepts a gateway call. `applyCall` applies the call to the ledger. */
 export type GatewayFault = (applyCall: () => Promise<unknown>) => Promise<unknown>;
 
 export const loseRequest: GatewayFault = async () => {
@@ -25,7 +25,7 @@ export interface PausedCall {
 }
 
 export class GatewayFaults {
-  /** Asked for each call that has no queued fault. */
+  /** Called for each call that has no queued fault. */
   selectFault?: (operation: GatewayOperation) => GatewayFault | undefined;
   private readonly queuedFaults = new Map<GatewayOperation, GatewayFault>();
 

@@ -5,7 +5,7 @@ import { type RawBuilder, sql } from 'kysely';
 
 export interface LedgerEntry extends GatewayPayment {
   customerId: string;
-  /** What a repeated authorization is answered with. */
+  /** The response to a repeated authorization. */
   authorization: AuthorizationResult;
   /** How many more captures are lost before one is applied. */
   captureFailureCount: number;

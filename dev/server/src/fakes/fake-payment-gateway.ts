@@ -38,7 +38,7 @@ type CapturedPayment = Pick<
   'reference' | 'customerId' | 'authorizedAmount' | 'capturedAmount'
 >;
 
-/** A token decides how its payments go. A setup issues `<test token>.<unique suffix>`. */
+/** A token determines its payments' outcomes. A setup issues `<test token>.<unique suffix>`. */
 export class FakePaymentGateway implements PaymentGateway {
   readonly faults = new GatewayFaults();
   readonly revokedTokens: string[] = [];
