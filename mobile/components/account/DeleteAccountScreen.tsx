@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { CheckboxCard } from '@/components/terms/CheckboxCard';
 import { Button } from '@/components/ui/Button';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
-import { FieldError } from '@/components/ui/Field';
+import { FieldError } from '@/components/ui/FieldError';
 import { Header } from '@/components/ui/Header';
 import { Note } from '@/components/ui/Note';
 import { QueryContent } from '@/components/ui/QueryContent';

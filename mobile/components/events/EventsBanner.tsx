@@ -37,7 +37,7 @@ function EventCarousel({ events }: { events: MemberEvent[] }): ReactNode {
         style={{ width: width - 2 * GUTTER, height: PADDING_HEIGHT + TEXT_HEIGHT * fontScale }}
       />
       {hasSeveralEvents && (
-        <View className="absolute bottom-3.5 left-4" style={{ pointerEvents: 'none' }}>
+        <View aria-hidden className="absolute bottom-3.5 left-4" style={{ pointerEvents: 'none' }}>
           <Pagination
             count={events.length}
             progress={progress}

@@ -2,12 +2,13 @@ import type { MembershipCard } from '@gadeuk/contracts/cards';
 import { router } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Entrance } from '@/components/ui/Entrance';
 import { IconCircle } from '@/components/ui/Icon';
 import { ScreenFooter, ScreenScrollView } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { playHaptic } from '@/utils/haptics';
 import { MembershipCardFace } from './MembershipCardFace';
 
@@ -17,7 +18,7 @@ export function CardAdded({ card }: { card: MembershipCard }): ReactNode {
   const title = t('membership.added.title', { tier: card.tier });
 
   useEffect(() => playHaptic('success'), []);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
     <>

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CARD_CLASS_NAME } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
-import { FieldError } from '@/components/ui/Field';
+import { FieldError } from '@/components/ui/FieldError';
 import { Logo } from '@/components/ui/Logo';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';

@@ -1,9 +1,10 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenScrollView } from '@/components/ui/Screen';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppSelector } from '@/store/hooks';
 import { PulsingDrop } from './PulsingDrop';
 
@@ -12,10 +13,10 @@ function PayingState(): ReactNode {
   const phase = useAppSelector((state) => (state.orderAttempt.isSending ? 'sending' : 'checking'));
   const title = t(`order.paying.${phase}Title`);
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
-    <View className="absolute bottom-0 left-0 right-0 top-0 bg-background">
+    <View className="absolute inset-0 bg-background">
       <ScreenScrollView>
         <ConnectionBanner />
         <EmptyState

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { CardList } from '@/components/ui/Card';
-import { FieldError } from '@/components/ui/Field';
+import { FieldError } from '@/components/ui/FieldError';
 import { SwitchRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useServices } from '@/hooks/useServices';

@@ -1,9 +1,9 @@
-import { PortalProvider } from '@gorhom/portal';
 import { type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
+import { SheetHost } from '@/components/ui/SheetHost';
 import { ServicesContext } from '@/hooks/useServices';
 import type { Services } from '@/services/services';
 import { type AppStore, getAppStore } from '@/store/app-store';
@@ -33,7 +33,7 @@ export function AppProviders({
             <KeyboardProvider>
               <LanguageProvider>
                 <ThemeProvider>
-                  <PortalProvider>{children}</PortalProvider>
+                  <SheetHost>{children}</SheetHost>
                 </ThemeProvider>
               </LanguageProvider>
             </KeyboardProvider>

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FieldError } from '@/components/ui/Field';
+import { FieldError } from '@/components/ui/FieldError';
 import { Text } from '@/components/ui/Text';
 import { getApiError, getErrorMessageKey } from '@/store/api-error';
 import { formatCountdown } from '@/utils/format';

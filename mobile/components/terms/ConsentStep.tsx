@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { FieldError } from '@/components/ui/Field';
+import { FieldError } from '@/components/ui/FieldError';
 import { ScreenFooter, ScreenScrollView } from '@/components/ui/Screen';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorMessageKey } from '@/store/api-error';

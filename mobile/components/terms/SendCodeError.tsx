@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FieldError } from '@/components/ui/Field';
+import { FieldError } from '@/components/ui/FieldError';
 import { getApiError, getErrorMessageKey } from '@/store/api-error';
 
 function getSendErrorMessage(error: unknown, t: TFunction): string {

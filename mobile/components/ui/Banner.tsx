@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { TONES } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -18,6 +19,9 @@ export function Banner({ tone, icon, title, message, action }: BannerProps): Rea
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
   const accentColor = tone === 'inverse' ? 'brand' : foreground;
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : undefined);
+
   return (
     <View
       className="flex-row items-center gap-3 rounded-2xl px-4 py-3"
@@ -26,8 +30,8 @@ export function Banner({ tone, icon, title, message, action }: BannerProps): Rea
       <Icon name={icon} color={accentColor} />
       <View
         accessible
-        role={tone === 'danger' ? 'alert' : undefined}
-        aria-live="polite"
+        role={isAlert ? 'alert' : undefined}
+        aria-live={isAlert ? 'off' : 'polite'}
         className="flex-1"
       >
         <Text weight="semibold" color={foreground}>

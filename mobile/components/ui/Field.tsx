@@ -4,19 +4,8 @@ import { type Control, type FieldPath, type FieldValues, useController } from 'r
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { FONT_FAMILIES, TEXT_SIZES } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import { Icon } from './Icon';
+import { FieldError } from './FieldError';
 import { Text } from './Text';
-
-export function FieldError({ message }: { message: string }): ReactNode {
-  return (
-    <View accessible role="alert" aria-live="polite" className="shrink flex-row gap-1.5">
-      <Icon name="alert-circle" size={18} color="danger" />
-      <Text size="caption" color="danger" className="shrink">
-        {message}
-      </Text>
-    </View>
-  );
-}
 
 interface FieldProps<Values extends FieldValues, ParsedValues> extends TextInputProps {
   control: Control<Values, unknown, ParsedValues>;

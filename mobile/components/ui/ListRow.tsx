@@ -100,11 +100,13 @@ export function SwitchRow({
     <View className={ROW_CLASS_NAME}>
       <RowContent {...contentProps} />
       <Switch
-        aria-label={contentProps.title}
+        // The native `Switch` ignores `aria-label`.
+        accessibilityLabel={contentProps.title}
         value={isOn}
         disabled={contentProps.disabled}
         onValueChange={onChange}
         trackColor={{ true: colors.brandStrong, false: colors.onInverseMuted }}
+        ios_backgroundColor={colors.onInverseMuted}
         thumbColor={colors.onInverse}
       />
     </View>

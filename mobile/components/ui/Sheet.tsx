@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PANEL_RADIUS } from '@/constants/theme';
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useTheme } from '@/hooks/useTheme';
+import { useHideScreensFromTalkBack } from './SheetHost';
 import { Text } from './Text';
 
 const EXIT_ANIMATION = FadeOut.duration(160);
@@ -49,11 +50,13 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>): Re
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   useAndroidBackButton(true, onClose);
+  useHideScreensFromTalkBack();
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Animated.View
-      aria-modal
+      // A native `View` ignores `aria-modal`.
+      accessibilityViewIsModal
       onAccessibilityEscape={onClose}
       exiting={EXIT_ANIMATION}
       style={StyleSheet.absoluteFill}

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function FieldError({ message }: { message: string }): ReactNode {
+  useAnnouncement(message);
+  return (
+    <View accessible role="alert" className="shrink flex-row gap-1.5">
+      <Icon name="alert-circle" size={18} color="danger" />
+      <Text size="caption" color="danger" className="shrink">
+        {message}
+      </Text>
+    </View>
+  );
+}
