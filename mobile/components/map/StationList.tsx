@@ -1,5 +1,6 @@
 import type { FuelType } from '@gadeuk/contracts/fuel';
 import type { NearbyStation } from '@gadeuk/contracts/stations';
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
@@ -13,6 +14,7 @@ import { useScreenContentStyle } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { ListSkeleton } from '@/components/ui/Skeleton';
+import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useServerTime } from '@/hooks/useServerTime';
@@ -74,6 +76,8 @@ export function StationList({
   const contentStyle = useScreenContentStyle();
   const refreshControl = useRefreshControl(query.refetch);
   const [sortOrder, setSortOrder] = useState<SortOrder>('distance');
+  useAndroidBackButton(useIsFocused() && onShowMap !== undefined, () => onShowMap?.());
+
   const stations = query.data ?? [];
   const lowestStation = findLowestPriceStation(stations, fuelType, now);
   const lowestReason: StationReason = {

@@ -23,7 +23,10 @@ export const deviceLocation: LocationService = {
   getPermission: async () => convertPermission(await Location.getForegroundPermissionsAsync()),
   requestPermission: async () =>
     convertPermission(await Location.requestForegroundPermissionsAsync()),
-  getCurrentPosition: async () => convertPosition(await Location.getCurrentPositionAsync()),
+  // Closing Android's "turn on location" dialog is a return to the foreground, which reads the
+  // position again, so the dialog would reopen until the user accepts it.
+  getCurrentPosition: async () =>
+    convertPosition(await Location.getCurrentPositionAsync({ mayShowUserSettingsDialog: false })),
   async getLastKnownPosition() {
     const position = await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS });
     return position && convertPosition(position);
