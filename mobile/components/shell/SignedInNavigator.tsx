@@ -1,10 +1,10 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { OnboardingRedirect } from '@/components/auth/OnboardingRedirect';
-import { BarcodeCacheSync } from '@/components/barcode/BarcodeCacheSync';
 import { PendingPurchaseRecovery } from '@/components/membership/PendingPurchaseRecovery';
 import { OrderWatcher } from '@/components/order/OrderWatcher';
 import { DeviceSync } from './DeviceSync';
+import { OfflineCacheSync } from './OfflineCacheSync';
 
 export function SignedInNavigator(): ReactNode {
   return (
@@ -14,7 +14,7 @@ export function SignedInNavigator(): ReactNode {
       <OnboardingRedirect />
       <OrderWatcher />
       <PendingPurchaseRecovery />
-      <BarcodeCacheSync />
+      <OfflineCacheSync />
       <DeviceSync />
     </>
   );
