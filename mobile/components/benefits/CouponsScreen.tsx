@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { CouponIllustration } from '@/components/more/Illustrations';
 import { Banner } from '@/components/ui/Banner';
 import { CardList } from '@/components/ui/Card';
@@ -11,10 +11,9 @@ import { Header } from '@/components/ui/Header';
 import { ListRow } from '@/components/ui/ListRow';
 import { Note } from '@/components/ui/Note';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { Screen, useScreenContentStyle } from '@/components/ui/Screen';
+import { Screen, ScreenList } from '@/components/ui/Screen';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
-import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useSeoulDate } from '@/hooks/useSeoulDate';
 import { CouponTicket } from './CouponTicket';
 
@@ -57,8 +56,6 @@ export function CouponsScreen(): ReactNode {
   const { t } = useTranslation();
   const today = useSeoulDate();
   const query = useCachedQuery('benefits');
-  const contentStyle = useScreenContentStyle();
-  const refreshControl = useRefreshControl(query.refetch);
   // The offline cache can hold a coupon that has expired since.
   const coupons = (query.data?.coupons ?? [])
     .filter(({ validTo }) => validTo >= today)
@@ -67,11 +64,10 @@ export function CouponsScreen(): ReactNode {
   return (
     <Screen>
       <Header title={t('more.coupons.title')} />
-      <FlatList
+      <ScreenList
         data={coupons}
         renderItem={({ item }) => <CouponTicket coupon={item} today={today} />}
-        contentContainerStyle={contentStyle}
-        refreshControl={refreshControl}
+        onRefresh={query.refetch}
         ListHeaderComponent={
           <View className="gap-3">
             <ConnectionBanner />

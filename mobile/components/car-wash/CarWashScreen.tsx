@@ -1,11 +1,10 @@
 import type { WashCoupon } from '@gadeuk/contracts/car-wash';
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import type { FlatList } from 'react-native';
 import { TabHeader } from '@/components/ui/Header';
-import { Screen, useScreenContentStyle } from '@/components/ui/Screen';
+import { Screen, ScreenList } from '@/components/ui/Screen';
 import { useCarWash } from '@/hooks/useCarWash';
-import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { groupVouchers } from '@/utils/car-wash';
 import { CarWashSummary } from './CarWashSummary';
 import { CouponsPlaceholder } from './CouponsPlaceholder';
@@ -17,8 +16,6 @@ export function CarWashScreen(): ReactNode {
   const { t } = useTranslation();
   const { today, vouchers, couponsQuery } = useCarWash();
   const listRef = useRef<FlatList<WashCoupon>>(null);
-  const contentStyle = useScreenContentStyle();
-  const refreshControl = useRefreshControl(couponsQuery.refetch);
   const { currentVouchers, pastVouchers } = groupVouchers(vouchers, today);
   const coupons = couponsQuery.data ?? [];
   const hasNoCoupons = couponsQuery.data?.length === 0;
@@ -26,7 +23,7 @@ export function CarWashScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title={t('carWash.title')} />
-      <FlatList
+      <ScreenList
         ref={listRef}
         data={coupons}
         renderItem={({ item, index }) => (
@@ -37,8 +34,8 @@ export function CarWashScreen(): ReactNode {
             isLast={index === coupons.length - 1}
           />
         )}
-        contentContainerStyle={{ ...contentStyle, gap: 0 }}
-        refreshControl={refreshControl}
+        contentContainerStyle={{ gap: 0 }}
+        onRefresh={couponsQuery.refetch}
         ListHeaderComponent={
           <CarWashSummary currentVouchers={currentVouchers} couponCount={coupons.length} />
         }

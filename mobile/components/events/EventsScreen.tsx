@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { Screen, useScreenContentStyle } from '@/components/ui/Screen';
+import { Screen, ScreenList } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { selectConnectionStatus } from '@/store/connection';
 import { eventsApi } from '@/store/endpoints/events';
 import { useAppSelector } from '@/store/hooks';
@@ -26,17 +24,14 @@ export function EventsScreen(): ReactNode {
   const { t } = useTranslation();
   const eventsQuery = eventsApi.useGetEventsQuery();
   const isConnected = useAppSelector(selectConnectionStatus) === 'connected';
-  const contentStyle = useScreenContentStyle();
-  const refreshControl = useRefreshControl(eventsQuery.refetch);
 
   return (
     <Screen>
       <Header title={t('events.title')} />
-      <FlatList
+      <ScreenList
         data={eventsQuery.data}
         renderItem={({ item }) => <EventCard event={item} />}
-        contentContainerStyle={contentStyle}
-        refreshControl={refreshControl}
+        onRefresh={eventsQuery.refetch}
         ListHeaderComponent={isConnected ? null : <ConnectionBanner />}
         ListEmptyComponent={
           <QueryContent query={eventsQuery} skeleton={<EventsSkeleton />}>

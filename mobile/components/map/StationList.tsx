@@ -3,20 +3,19 @@ import type { NearbyStation } from '@gadeuk/contracts/stations';
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { StationCard, type StationReason } from '@/components/station/StationCard';
 import { Button } from '@/components/ui/Button';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Note } from '@/components/ui/Note';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { useScreenContentStyle } from '@/components/ui/Screen';
+import { ScreenList } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useBottomInset } from '@/hooks/useBottomInset';
-import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useServerTime } from '@/hooks/useServerTime';
 import type { QueryResult } from '@/store/query-result';
 import { openStationDetail } from '@/utils/station-navigation';
@@ -73,8 +72,6 @@ export function StationList({
   const { t } = useTranslation();
   const now = useServerTime();
   const bottomInset = useBottomInset();
-  const contentStyle = useScreenContentStyle();
-  const refreshControl = useRefreshControl(query.refetch);
   const [sortOrder, setSortOrder] = useState<SortOrder>('distance');
   useAndroidBackButton(useIsFocused() && onShowMap !== undefined, () => onShowMap?.());
 
@@ -88,15 +85,11 @@ export function StationList({
 
   return (
     <View className="flex-1">
-      <FlatList
+      <ScreenList
         data={sortOrder === 'price' ? sortByPrice(stations, fuelType) : stations}
         keyExtractor={({ id }) => id}
-        refreshControl={refreshControl}
-        contentContainerStyle={{
-          ...contentStyle,
-          paddingTop: 0,
-          paddingBottom: bottomInset + MAP_BUTTON_CLEARANCE,
-        }}
+        onRefresh={query.refetch}
+        contentContainerStyle={{ paddingTop: 0, paddingBottom: bottomInset + MAP_BUTTON_CLEARANCE }}
         ListHeaderComponent={
           <View className="gap-2">
             <ConnectionBanner />

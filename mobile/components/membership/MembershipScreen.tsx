@@ -1,18 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { CacheAgeBanner } from '@/components/barcode/CacheAgeBanner';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { Screen, ScreenFooter, useScreenContentStyle } from '@/components/ui/Screen';
+import { Screen, ScreenFooter, ScreenList } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useSeoulDate } from '@/hooks/useSeoulDate';
 import { useTheme } from '@/hooks/useTheme';
 import { selectPendingPurchases } from '@/store/card-storage';
@@ -107,22 +106,17 @@ export function MembershipScreen(): ReactNode {
     (state) =>
       selectConnectionStatus(state) !== 'connected' || selectPendingPurchases(state).length > 0,
   );
-  const contentStyle = useScreenContentStyle();
-  const refreshControl = useRefreshControl(() =>
-    Promise.all([cardsQuery.refetch(), savingsQuery.refetch()]),
-  );
   const cards = sortCardsByStatus(cardsQuery.data ?? [], useSeoulDate());
 
   return (
     <Screen>
       <TabHeader title={t('membership.title')} trailing={<MemberLevelBadge />} />
-      <FlatList
+      <ScreenList
         data={cards}
         renderItem={({ item }) => (
           <MembershipCardFace card={item} onPress={() => router.push(`/card/${item.id}`)} />
         )}
-        contentContainerStyle={contentStyle}
-        refreshControl={refreshControl}
+        onRefresh={() => Promise.all([cardsQuery.refetch(), savingsQuery.refetch()])}
         ListHeaderComponent={hasBanners ? <MembershipBanners hasCards={cards.length > 0} /> : null}
         ListEmptyComponent={
           <QueryContent query={cardsQuery} skeleton={<CardListSkeleton />}>

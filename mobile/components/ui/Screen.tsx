@@ -1,29 +1,38 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
-import { ScrollView, View, type ViewStyle } from 'react-native';
+import { createContext, type ReactNode, type Ref, use, useLayoutEffect, useState } from 'react';
+import { FlatList, type FlatListProps, ScrollView, View, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { GUTTER } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 
+const CONTENT_PADDING = 16;
 const FOOTER_PADDING = 12;
 /** Keeps the focused field and its error above the footer, which rides on the keyboard. */
 const FOCUSED_FIELD_OFFSET = 140;
 
+const FooterContext = createContext({ hasFooter: false, setHasFooter(_hasFooter: boolean) {} });
+
 /** A page: a header, then a scroll view or list, then an optional footer. */
 export function Screen({ children }: { children: ReactNode }): ReactNode {
-  return <View className="flex-1 bg-background">{children}</View>;
+  const [hasFooter, setHasFooter] = useState(false);
+  return (
+    <FooterContext value={{ hasFooter, setHasFooter }}>
+      <View className="flex-1 bg-background">{children}</View>
+    </FooterContext>
+  );
 }
 
-/** The `contentContainerStyle` of a page's scroll view or list. */
+/** The `contentContainerStyle` of a scroll view or list. Call it below `Screen`. */
 export function useScreenContentStyle(): ViewStyle {
+  const { hasFooter } = use(FooterContext);
   const bottomInset = useBottomInset();
   return {
     flexGrow: 1,
     gap: 12,
     paddingHorizontal: GUTTER,
-    paddingTop: 16,
-    paddingBottom: bottomInset + 16,
+    paddingTop: CONTENT_PADDING,
+    paddingBottom: hasFooter ? FOOTER_PADDING : bottomInset + CONTENT_PADDING,
   };
 }
 
@@ -40,6 +49,28 @@ export function ScreenScrollView({
     <ScrollView contentContainerStyle={contentStyle} refreshControl={refreshControl}>
       {children}
     </ScrollView>
+  );
+}
+
+interface ScreenListProps<Item> extends FlatListProps<Item> {
+  ref?: Ref<FlatList<Item>>;
+  onRefresh: () => unknown;
+}
+
+/** Like `ScreenScrollView`, for a virtualised list. */
+export function ScreenList<Item>({
+  onRefresh,
+  contentContainerStyle,
+  ...props
+}: ScreenListProps<Item>): ReactNode {
+  const contentStyle = useScreenContentStyle();
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <FlatList
+      contentContainerStyle={[contentStyle, contentContainerStyle]}
+      refreshControl={refreshControl}
+      {...props}
+    />
   );
 }
 
@@ -65,7 +96,14 @@ export function ScreenFooter({
   isRaised?: boolean;
   children: ReactNode;
 }): ReactNode {
+  const { setHasFooter } = use(FooterContext);
   const bottomInset = useBottomInset();
+
+  useLayoutEffect(() => {
+    setHasFooter(true);
+    return () => setHasFooter(false);
+  }, [setHasFooter]);
+
   return (
     <KeyboardStickyView offset={{ opened: bottomInset }}>
       <View
