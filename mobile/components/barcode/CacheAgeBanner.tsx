@@ -13,9 +13,7 @@ type EntryName = keyof typeof AGE_TEXT_KEYS;
 function useCacheAgeText(entryName: EntryName): string | undefined {
   const { t } = useTranslation();
   const today = useSeoulDate();
-  const time = useAppSelector(({ offlineCache }) =>
-    offlineCache[entryName]?.length ? offlineCache.receivedAt[entryName] : undefined,
-  );
+  const time = useAppSelector((state) => state.offlineCache.receivedAt[entryName]);
   if (!time) return undefined;
 
   const day = getSeoulDate(new Date(time)) === today ? 'today' : 'earlier';
@@ -24,6 +22,8 @@ function useCacheAgeText(entryName: EntryName): string | undefined {
 
 interface CacheAgeBannerProps {
   entryName: EntryName;
+  /** False when the screen shows nothing from the entry, so its age would describe nothing. */
+  showsAge: boolean;
   offlineTitle?: string;
   /** Says which of the screen's actions are disabled while offline. */
   disabledActionsText?: string;
@@ -32,10 +32,12 @@ interface CacheAgeBannerProps {
 /** The `ConnectionBanner` of a screen with cached barcodes. It adds the age of the cache. */
 export function CacheAgeBanner({
   entryName,
+  showsAge,
   offlineTitle,
   disabledActionsText,
 }: CacheAgeBannerProps): ReactNode {
-  const ageText = useCacheAgeText(entryName);
+  const cacheAgeText = useCacheAgeText(entryName);
+  const ageText = showsAge ? cacheAgeText : undefined;
   const isUnreachable = useAppSelector(selectConnectionStatus) === 'unreachable';
   const offlineMessage = [ageText, disabledActionsText].filter(Boolean).join(' ');
   return (

@@ -19,6 +19,8 @@ export function CarWashScreen(): ReactNode {
   const { currentVouchers, pastVouchers } = groupVouchers(vouchers, today);
   const coupons = couponsQuery.data ?? [];
   const hasNoCoupons = couponsQuery.data?.length === 0;
+  const showsOnlyError =
+    !couponsQuery.data && couponsQuery.error !== undefined && currentVouchers.length === 0;
 
   return (
     <Screen>
@@ -44,7 +46,7 @@ export function CarWashScreen(): ReactNode {
         }
         ListFooterComponent={<PastVouchers vouchers={pastVouchers} />}
       />
-      {!hasNoCoupons && (
+      {!hasNoCoupons && !showsOnlyError && (
         <IssueVoucherFooter
           nextCoupon={coupons[0]}
           vouchers={vouchers}

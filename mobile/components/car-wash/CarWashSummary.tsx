@@ -44,6 +44,7 @@ export function CarWashSummary({ currentVouchers, couponCount }: CarWashSummaryP
     <View className="gap-3 pb-3">
       <CacheAgeBanner
         entryName="washVouchers"
+        showsAge={currentVouchers.length > 0}
         offlineTitle={hasIssuedVoucher ? t('carWash.offline.voucherTitle') : undefined}
         disabledActionsText={t('carWash.offline.disabledActions')}
       />

@@ -34,7 +34,7 @@ export function LegalDocument({ name }: { name: LegalDocumentName }): ReactNode 
       <View className="gap-2 rounded-card bg-tint p-4">
         <View className="flex-row items-center gap-2">
           <Icon name={LEGAL_DOCUMENT_ICONS[name]} size={20} />
-          <Text role="heading" size="label" weight="bold">
+          <Text role="heading" size="label" weight="bold" className="flex-1">
             {t('legal.summaryTitle')}
           </Text>
         </View>

@@ -93,6 +93,7 @@ export function CardDetailScreen(): ReactNode {
       <ScreenScrollView onRefresh={cardsQuery.refetch}>
         <CacheAgeBanner
           entryName="cards"
+          showsAge={card !== undefined}
           offlineTitle={hasBarcode ? t('membership.offline.detailTitle') : undefined}
         />
         <QueryContent query={cardsQuery} skeleton={<CardDetailSkeleton />}>

@@ -45,6 +45,7 @@ function MembershipBanners({ hasCards }: { hasCards: boolean }): ReactNode {
     <View className="gap-3">
       <CacheAgeBanner
         entryName="cards"
+        showsAge={hasCards}
         offlineTitle={hasCards ? t('membership.offline.listTitle') : undefined}
         disabledActionsText={t('membership.offline.disabledActions')}
       />

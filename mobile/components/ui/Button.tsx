@@ -45,8 +45,8 @@ export function Button({
       disabled={disabled || isLoading}
       onPress={() => onPress()}
       className={clsx(
-        'flex-row items-center justify-center gap-2 rounded-full border px-4 py-2',
-        size === 'large' ? 'min-h-14' : 'min-h-11',
+        'flex-row items-center justify-center gap-2 rounded-full border py-2',
+        size === 'large' ? 'min-h-14 px-4' : 'min-h-11 px-6',
         appearance.className,
         className,
       )}

@@ -36,7 +36,7 @@ export function Chip({
         onPress();
       }}
       className={clsx(
-        'min-h-11 flex-row items-center justify-center gap-1.5 rounded-full border',
+        'min-h-11 flex-row items-center justify-center gap-1.5 rounded-full border py-1',
         isStretched ? 'grow px-1' : 'px-4',
         isSelected ? 'border-selected bg-selected' : 'border-border bg-surface',
         className,
@@ -44,7 +44,12 @@ export function Chip({
       {...props}
     >
       {leading}
-      <Text size="caption" weight="semibold" color={isSelected ? 'onSelected' : 'text'}>
+      <Text
+        size="caption"
+        weight="semibold"
+        color={isSelected ? 'onSelected' : 'text'}
+        className="shrink text-center"
+      >
         {label}
       </Text>
       {trailing}

@@ -22,7 +22,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     // The negative margin lets the screen show behind the rounded corners.
     <View
       role="tablist"
-      className="flex-row rounded-t-panel bg-bar px-2 pt-2.5"
+      className="flex-row rounded-t-panel bg-bar px-1 pt-2.5"
       style={{ marginTop: -PANEL_RADIUS, paddingBottom: Math.max(insets.bottom, 12) }}
     >
       {TABS.map(({ routeName, labelKey, icon }) => {
@@ -38,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           >
             <View
               className={clsx(
-                'h-[30px] w-[54px] items-center justify-center rounded-full',
+                'h-[30px] w-12 items-center justify-center rounded-full',
                 isSelected ? 'bg-barAccent' : 'bg-bar',
               )}
             >
