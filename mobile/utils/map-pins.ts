@@ -82,13 +82,10 @@ function arePinsOverlapping(first: Coordinates, second: Coordinates, zoom: numbe
   return Math.hypot(x, y) < CLUSTER_RADIUS_POINTS;
 }
 
-/** Moves a cluster that the pin of `station` would cover to just below that pin. */
-function uncoverCluster(
-  cluster: ClusterPin,
-  station: Coordinates | undefined,
-  zoom: number,
-): ClusterPin {
-  if (!station || !arePinsOverlapping(cluster, station, zoom)) return cluster;
+/** Moves a cluster that the pin of one of `stations` would cover to just below that pin. */
+function uncoverCluster(cluster: ClusterPin, stations: Coordinates[], zoom: number): ClusterPin {
+  const station = stations.find((candidate) => arePinsOverlapping(cluster, candidate, zoom));
+  if (!station) return cluster;
   const { lat } = unprojectOffset({ ...station, zoom }, { x: 0, y: CLUSTER_PIN_RADIUS_POINTS });
   return { ...cluster, lat: Math.min(cluster.lat, lat) };
 }
@@ -124,15 +121,15 @@ export function buildMapPins({ stations, fuelType, camera, size, now }: PinInput
     width: size.width + 2 * OVERSCAN_POINTS,
     height: size.height,
   });
+  const highlightedPins = pricedStations.filter(isHighlighted).map(buildStationPin);
   const otherStations = pricedStations.filter((station) => !isHighlighted(station));
   const otherPins = clusterStations(otherStations, overscanBounds, camera.zoom)
     .map((item) =>
-      'type' in item ? uncoverCluster(item, lowestStation, camera.zoom) : buildStationPin(item),
+      'type' in item ? uncoverCluster(item, highlightedPins, camera.zoom) : buildStationPin(item),
     )
     .sort(
       (first, second) =>
         calculateDistanceMeters(camera, first) - calculateDistanceMeters(camera, second),
     );
-  const highlightedPins = pricedStations.filter(isHighlighted).map(buildStationPin);
   return [...highlightedPins, ...otherPins].slice(0, MAX_PIN_COUNT);
 }

@@ -35,6 +35,14 @@ it('moves a cluster below the lowest pin that would cover it', () => {
   expect(cluster?.lat).toBeCloseTo(37.4986, 4);
 });
 
+it('moves a cluster below the nearest pin that would cover it', () => {
+  const lowestStation = buildStation({ lng: 127.04, prices: { gasoline: 1500 } });
+
+  const pins = buildPins([...ADJACENT_STATIONS, lowestStation]);
+
+  expect(pins.find(({ type }) => type === 'cluster')?.lat).toBeCloseTo(37.4986, 4);
+});
+
 it('keeps the nearest station out of a cluster', () => {
   const stations = [
     buildStation({ lng: 127.03 }),
