@@ -1,3 +1,4 @@
+import type { FuelType } from '@gadeuk/contracts/fuel';
 import { router } from 'expo-router';
 
 /** A screen opened by a link at launch may have no screen beneath it. */
@@ -13,4 +14,14 @@ export function navigateBack(): void {
 /** Closes every page above the tabs and selects Home. */
 export function navigateHome(): void {
   router.dismissTo('/');
+}
+
+/** `fuelType` selects the first price chart. */
+export function openStationDetail(station: { id: string }, fuelType: FuelType): void {
+  router.navigate({ pathname: '/station/[id]', params: { id: station.id, fuelType } });
+}
+
+/** From Fuel Order, to which the form returns. */
+export function openAddPaymentMethod(): void {
+  router.navigate('/add-payment-method?from=order');
 }

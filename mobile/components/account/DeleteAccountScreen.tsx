@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CheckboxCard } from '@/components/terms/CheckboxCard';
 import { Button } from '@/components/ui/Button';
+import { CheckboxCard } from '@/components/ui/CheckboxCard';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { FieldError } from '@/components/ui/FieldError';
 import { Header } from '@/components/ui/Header';

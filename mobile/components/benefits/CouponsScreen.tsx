@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CouponIllustration } from '@/components/more/Illustrations';
 import { Banner } from '@/components/ui/Banner';
 import { CardList } from '@/components/ui/Card';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
@@ -15,6 +14,7 @@ import { Screen, ScreenList } from '@/components/ui/Screen';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useSeoulDate } from '@/hooks/useSeoulDate';
+import { CouponIllustration } from './CouponIllustration';
 import { CouponTicket } from './CouponTicket';
 
 function CouponsSkeleton(): ReactNode {

@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MonthlyList } from '@/components/history/MonthlyList';
-import { PointsIllustration } from '@/components/more/Illustrations';
-import { SettingsErrorBanner } from '@/components/more/SettingsErrorBanner';
+import { SettingsErrorBanner } from '@/components/settings/SettingsErrorBanner';
 import { CardList } from '@/components/ui/Card';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { SwitchRow } from '@/components/ui/ListRow';
 import { Logo } from '@/components/ui/Logo';
+import { MonthlyList } from '@/components/ui/MonthlyList';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
@@ -17,6 +16,7 @@ import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
 import { historyApi } from '@/store/endpoints/history';
 import { PointEntryRow } from './PointEntryRow';
+import { PointsIllustration } from './PointsIllustration';
 
 function PointBalanceCard(): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DashedDivider } from '@/components/receipt/DashedDivider';
+import { DashedDivider } from '@/components/ui/DashedDivider';
 import { ListRow } from '@/components/ui/ListRow';
 import { useUserLocation } from '@/hooks/useUserLocation';
 import { stationsApi } from '@/store/endpoints/stations';

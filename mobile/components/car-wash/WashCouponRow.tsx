@@ -4,11 +4,11 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DaysLeftBadge } from '@/components/ui/DaysLeftBadge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatDate, formatMonthDay } from '@/utils/format';
-import { DaysLeftBadge } from './DaysLeftBadge';
 
 interface WashCouponRowProps {
   coupon: WashCoupon;

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ReceiptIllustration } from '@/components/more/Illustrations';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
+import { MonthlyList } from '@/components/ui/MonthlyList';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
@@ -12,8 +12,8 @@ import { historyApi } from '@/store/endpoints/history';
 import { getOrderTime, isOrderExported } from '@/utils/order-outcome';
 import { ExportMonthButton } from './ExportMonthButton';
 import { MonthlyChart } from './MonthlyChart';
-import { MonthlyList } from './MonthlyList';
 import { OrderRow } from './OrderRow';
+import { ReceiptIllustration } from './ReceiptIllustration';
 
 function MonthlyTotals(): ReactNode {
   const { data: summary, error } = useCachedQuery('orderSummary');

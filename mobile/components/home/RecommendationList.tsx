@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StationCard, type StationReason } from '@/components/station/StationCard';
 import { StationMessageCard } from '@/components/station/StationMessageCard';
-import { openStationDetail } from '@/utils/station-navigation';
+import { openStationDetail } from '@/utils/navigation';
 
 /** Leaves room for the events banner on the first screen. */
 export const SHOWN_STATION_COUNT = 2;

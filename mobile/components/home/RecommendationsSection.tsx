@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LocationPrompt } from '@/components/map/LocationPrompt';
+import { LocationPrompt } from '@/components/location/LocationPrompt';
 import { StationErrorCard } from '@/components/station/StationMessageCard';
 import { Icon } from '@/components/ui/Icon';
 import { SectionHeader } from '@/components/ui/SectionHeader';

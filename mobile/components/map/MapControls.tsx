@@ -2,6 +2,7 @@ import type { FuelType } from '@gadeuk/contracts/fuel';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import { LocationPrompt } from '@/components/location/LocationPrompt';
 import { Button } from '@/components/ui/Button';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { Entrance } from '@/components/ui/Entrance';
@@ -14,7 +15,6 @@ import { useUserLocation } from '@/hooks/useUserLocation';
 import { locationApi } from '@/store/endpoints/location';
 import type { MapCamera } from '@/utils/map-geometry';
 import { hasLeftSearchArea } from '@/utils/search-area';
-import { LocationPrompt } from './LocationPrompt';
 import { Elevated, MapOverlay } from './MapOverlay';
 import { NearestResult } from './NearestResult';
 

@@ -5,7 +5,7 @@ import { StationCard } from '@/components/station/StationCard';
 import { StationErrorCard, StationMessageCard } from '@/components/station/StationMessageCard';
 import { ListSkeleton } from '@/components/ui/Skeleton';
 import type { MapSearch } from '@/hooks/useMapSearch';
-import { openStationDetail } from '@/utils/station-navigation';
+import { openStationDetail } from '@/utils/navigation';
 
 interface NearestResultProps {
   search: MapSearch;

@@ -4,6 +4,7 @@ import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LocationPrompt } from '@/components/location/LocationPrompt';
 import { StationCard, type StationReason } from '@/components/station/StationCard';
 import { Button } from '@/components/ui/Button';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
@@ -18,9 +19,8 @@ import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useServerTime } from '@/hooks/useServerTime';
 import type { QueryResult } from '@/store/query-result';
-import { openStationDetail } from '@/utils/station-navigation';
+import { openStationDetail } from '@/utils/navigation';
 import { findLowestPriceStation, sortByPrice } from '@/utils/station-prices';
-import { LocationPrompt } from './LocationPrompt';
 import { Elevated, MapOverlay } from './MapOverlay';
 
 const SORT_ORDERS = ['distance', 'price'] as const;

@@ -5,7 +5,7 @@ import type { MapMarker } from '@/services/map';
 import { formatNumber } from '@/utils/format';
 import type { MapCamera } from '@/utils/map-geometry';
 import type { ClusterPin, StationPin } from '@/utils/map-pins';
-import { openStationDetail } from '@/utils/station-navigation';
+import { openStationDetail } from '@/utils/navigation';
 import { CountPin, PlacePin, PricePin } from './MapPins';
 
 const Z_INDEXES = { muted: 1, cluster: 2, regular: 3, place: 4, nearest: 5, lowest: 6 };

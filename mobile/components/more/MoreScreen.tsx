@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { SignOutRow } from '@/components/auth/SignOutRow';
 import { BenefitsSummary } from '@/components/benefits/BenefitsSummary';
 import { NotificationSettingsRow } from '@/components/notifications/NotificationSettingsRow';
+import { PreferenceRows } from '@/components/settings/PreferenceRows';
 import { SupportStatusBadge } from '@/components/support/SupportStatusBadge';
 import { Badge } from '@/components/ui/Badge';
 import { CardList } from '@/components/ui/Card';
@@ -20,7 +21,6 @@ import { eventsApi } from '@/store/endpoints/events';
 import { useAppDispatch } from '@/store/hooks';
 import { formatPaymentMethod } from '@/utils/payment-methods';
 import { AccountHeader } from './AccountHeader';
-import { PreferenceRows } from './PreferenceRows';
 
 const PLANNED_SERVICES = [
   { name: 'roadside', icon: 'warning-outline' },

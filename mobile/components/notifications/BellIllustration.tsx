@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
-import { IllustrationFrame } from '@/components/more/Illustrations';
+import { IllustrationFrame } from '@/components/ui/IllustrationFrame';
 import { useTheme } from '@/hooks/useTheme';
 
 export function BellIllustration(): ReactNode {

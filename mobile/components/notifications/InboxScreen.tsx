@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MonthlyList } from '@/components/history/MonthlyList';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
+import { MonthlyList } from '@/components/ui/MonthlyList';
 import { Screen } from '@/components/ui/Screen';
 import { useSeoulDate } from '@/hooks/useSeoulDate';
 import { notificationsApi } from '@/store/endpoints/notifications';

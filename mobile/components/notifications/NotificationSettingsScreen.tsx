@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionalConsents } from '@/components/account/OptionalConsents';
-import { SettingsErrorBanner } from '@/components/more/SettingsErrorBanner';
+import { SettingsErrorBanner } from '@/components/settings/SettingsErrorBanner';
 import { CardList } from '@/components/ui/Card';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { Header } from '@/components/ui/Header';

@@ -5,9 +5,9 @@ import { MessageSheet } from '@/components/ui/MessageSheet';
 import { cartChanged } from '@/store/cart';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { OrderRefusal } from '@/store/order-attempt';
+import { openAddPaymentMethod } from '@/utils/navigation';
 import { formatPaymentMethod } from '@/utils/payment-methods';
 import type { PayButtonState } from './pay-button-state';
-import { openAddPaymentMethod } from './PaymentMethodRow';
 
 interface DeclinedSheetProps {
   refusal: OrderRefusal;

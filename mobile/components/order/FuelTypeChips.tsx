@@ -2,8 +2,8 @@ import { FUEL_TYPES, type FuelPrices, type FuelType } from '@gadeuk/contracts/fu
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FuelDot } from '@/components/station/FuelDot';
 import { Chip } from '@/components/ui/Chip';
+import { FuelDot } from '@/components/ui/FuelDot';
 import { cartChanged } from '@/store/cart';
 import { useAppDispatch } from '@/store/hooks';
 

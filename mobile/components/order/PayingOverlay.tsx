@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { PulsingDrop } from '@/components/ui/PulsingDrop';
 import { ScreenScrollView } from '@/components/ui/Screen';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppSelector } from '@/store/hooks';
-import { PulsingDrop } from './PulsingDrop';
 
 function PayingState(): ReactNode {
   const { t } = useTranslation();

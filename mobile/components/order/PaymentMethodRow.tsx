@@ -1,6 +1,5 @@
 import type { PaymentMethod } from '@gadeuk/contracts/payments';
 import { clsx } from 'clsx';
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,10 +16,6 @@ import { cartChanged } from '@/store/cart';
 import { useAppDispatch } from '@/store/hooks';
 import { formatPaymentMethod } from '@/utils/payment-methods';
 import { RetryBanner } from './RetryBanner';
-
-export function openAddPaymentMethod(): void {
-  router.navigate('/add-payment-method?from=order');
-}
 
 export function PaymentMethodRow({
   paymentMethod,

@@ -6,9 +6,9 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import type { OrderStation } from '@/hooks/useOrderStation';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsPlacingOrder } from '@/store/place-order';
+import { openAddPaymentMethod } from '@/utils/navigation';
 import { listOrderWarnings, type OrderWarning } from '@/utils/order-warnings';
 import type { PayButtonState } from './pay-button-state';
-import { openAddPaymentMethod } from './PaymentMethodRow';
 import { WarningSheet } from './WarningSheet';
 
 interface ReserveButtonProps {

@@ -8,7 +8,6 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { WalletIllustration } from '@/components/more/Illustrations';
 import { Chip } from '@/components/ui/Chip';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -22,6 +21,7 @@ import { navigateBack } from '@/utils/navigation';
 import { DiscardCardSheet } from './DiscardCardSheet';
 import { PaymentCardFields } from './PaymentCardFields';
 import { PaymentSetupFooter } from './PaymentSetupFooter';
+import { WalletIllustration } from './WalletIllustration';
 
 export function AddPaymentMethodForm(): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import type { PaymentMethod } from '@gadeuk/contracts/payments';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { WalletIllustration } from '@/components/more/Illustrations';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { CardList } from '@/components/ui/Card';
@@ -13,6 +12,7 @@ import { getApiError, getErrorMessageKey } from '@/store/api-error';
 import { playHaptic } from '@/utils/haptics';
 import { type PaymentMethodActionResult, PaymentMethodActions } from './PaymentMethodActions';
 import { PaymentMethodIcon } from './PaymentMethodIcon';
+import { WalletIllustration } from './WalletIllustration';
 
 function ActionErrorBanner({ action, error }: PaymentMethodActionResult): ReactNode {
   const { t } = useTranslation();

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
+import { openAddPaymentMethod } from '@/utils/navigation';
 import { PaymentMethodIcon } from './PaymentMethodIcon';
 
 interface PaymentMethodSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
@@ -34,7 +34,7 @@ export function PaymentMethodSheet({
 
   function openAddScreen(): void {
     onClose();
-    router.navigate('/add-payment-method?from=order');
+    openAddPaymentMethod();
   }
 
   return (

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { DiscountLines } from '@/components/order/DiscountLines';
 import { AmountRow } from '@/components/ui/AmountRow';
 import { Card } from '@/components/ui/Card';
+import { DashedDivider } from '@/components/ui/DashedDivider';
 import { Text } from '@/components/ui/Text';
 import type { ReceiptRows } from '@/utils/receipt-rows';
-import { DashedDivider } from './DashedDivider';
 
 export function ReceiptBreakdown({
   station,

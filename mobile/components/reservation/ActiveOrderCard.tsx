@@ -4,14 +4,14 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { PulsingDrop } from '@/components/order/PulsingDrop';
 import { Icon, IconCircle } from '@/components/ui/Icon';
+import { PulsingDrop } from '@/components/ui/PulsingDrop';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsPastDeadline } from '@/hooks/useIsPastDeadline';
 import { useStatusAnnouncement } from '@/hooks/useStatusAnnouncement';
+import { useUnconfirmedTitle } from '@/hooks/useUnconfirmedTitle';
 import { getFuelingTitle, getOrderLabel } from '@/utils/order-labels';
-import { useUnconfirmedTitle } from './ActiveReservation';
 import { CountdownBadge } from './Countdown';
 import { ReservationCode } from './ReservationCode';
 

@@ -6,21 +6,13 @@ import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenScrollView } from '@/components/ui/Screen';
 import { useIsPastDeadline } from '@/hooks/useIsPastDeadline';
+import { useUnconfirmedTitle } from '@/hooks/useUnconfirmedTitle';
 import { type ApiError, getErrorMessageKey } from '@/store/api-error';
-import { selectConnectionStatus } from '@/store/connection';
-import { useAppSelector } from '@/store/hooks';
 import { CancelActions } from './CancelActions';
 import { FuelingContent } from './FuelingContent';
 import { HiddenCodeIllustration } from './HiddenCodeIllustration';
 import { OrderDetailsCard } from './OrderDetailsCard';
 import { ReservedContent } from './ReservedContent';
-
-/** The title for a countdown that has ended. Only the server knows whether a pump used the code. */
-export function useUnconfirmedTitle(): string {
-  const { t } = useTranslation();
-  const isConnected = useAppSelector(selectConnectionStatus) === 'connected';
-  return t(isConnected ? 'reservation.unconfirmed.title' : 'reservation.unconfirmed.offlineTitle');
-}
 
 function UnconfirmedReservation({ order }: { order: FuelOrder }): ReactNode {
   const { t } = useTranslation();

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CardList } from '@/components/ui/Card';
+import { FuelDot } from '@/components/ui/FuelDot';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { useLanguage } from '@/hooks/useLanguage';
 import { usePriceAge } from '@/hooks/usePriceAge';
 import { formatWon } from '@/utils/format';
-import { FuelDot } from './FuelDot';
 
 const ROW_CLASS_NAME = 'flex-row items-center gap-2 px-4';
 const EFFECTIVE_COLUMN_CLASS_NAME = 'min-w-[76px] text-right';

@@ -3,13 +3,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { CheckboxCard } from '@/components/ui/CheckboxCard';
 import { FieldError } from '@/components/ui/FieldError';
 import { ScreenFooter, ScreenScrollView } from '@/components/ui/Screen';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorMessageKey } from '@/store/api-error';
 import { accountsApi } from '@/store/endpoints/accounts';
 import { playHaptic } from '@/utils/haptics';
-import { CheckboxCard } from './CheckboxCard';
 import { ConsentRow } from './ConsentRow';
 
 const CONSENT_ITEMS = [

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle, G, Path } from 'react-native-svg';
+import { SPARKLE_PATH } from '@/components/ui/IllustrationFrame';
 import { LOGO_DROP_PATH } from '@/components/ui/Logo';
 import { useTheme } from '@/hooks/useTheme';
-
-const SPARKLE_PATH = 'M0-10Q1.5-1.5 10 0Q1.5 1.5 0 10Q-1.5 1.5-10 0Q-1.5-1.5 0-10Z';
 
 /** The logo's drop with a check mark. */
 export function MemberArtwork(): ReactNode {

@@ -7,8 +7,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
-import { Logo } from '@/components/ui/Logo';
 import { useTheme } from '@/hooks/useTheme';
+import { Logo } from './Logo';
 
 const PULSE_DURATION_MS = 1_100;
 

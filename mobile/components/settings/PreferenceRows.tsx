@@ -1,8 +1,8 @@
 import { FUEL_TYPES } from '@gadeuk/contracts/fuel';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FuelDot } from '@/components/station/FuelDot';
 import { CardList } from '@/components/ui/Card';
+import { FuelDot } from '@/components/ui/FuelDot';
 import { Icon } from '@/components/ui/Icon';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
 import { deviceValuesChanged, THEME_PREFERENCES } from '@/store/device-values';

@@ -2,17 +2,17 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
-import { Banner } from '@/components/ui/Banner';
-import { QueryContent } from '@/components/ui/QueryContent';
-import { useScreenContentStyle } from '@/components/ui/Screen';
-import { SectionHeader } from '@/components/ui/SectionHeader';
-import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useLanguage } from '@/hooks/useLanguage';
 import { type PagedQueryResult, useNextPageLoader } from '@/hooks/useNextPageLoader';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useSeoulDate } from '@/hooks/useSeoulDate';
 import { formatMonth } from '@/utils/format';
 import { groupByMonth, type MonthSection } from '@/utils/month-sections';
+import { Banner } from './Banner';
+import { QueryContent } from './QueryContent';
+import { useScreenContentStyle } from './Screen';
+import { SectionHeader } from './SectionHeader';
+import { ListSkeleton } from './Skeleton';
 
 interface MonthlyListProps<Item> {
   label: string;

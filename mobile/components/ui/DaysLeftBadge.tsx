@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '@/components/ui/Badge';
+import { Badge } from './Badge';
 
 const MAX_BADGE_DAY_COUNT = 30;
 const MAX_URGENT_DAY_COUNT = 7;
