@@ -5,17 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { Logo } from '@/components/ui/Logo';
+import { HeroCard } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 
 export function ProfileCard({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
   const isFullMember = user.memberLevel === 'full';
   return (
-    <View className="gap-4 overflow-hidden rounded-card bg-inverse p-5">
-      <View className="absolute -right-5 top-3 opacity-70">
-        <Logo size={148} dropColor="inverseTrack" gaugeColor="inverse" />
-      </View>
+    <HeroCard className="gap-4">
       <View accessible className="items-start">
         <Badge
           label={t(`common.memberLevels.${user.memberLevel}`)}
@@ -38,6 +35,6 @@ export function ProfileCard({ user }: { user: User }): ReactNode {
           />
         </View>
       )}
-    </View>
+    </HeroCard>
   );
 }

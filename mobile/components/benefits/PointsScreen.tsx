@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { SettingsErrorBanner } from '@/components/settings/SettingsErrorBanner';
-import { CardList } from '@/components/ui/Card';
+import { CardList, HeroCard } from '@/components/ui/Card';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { SwitchRow } from '@/components/ui/ListRow';
-import { Logo } from '@/components/ui/Logo';
 import { MonthlyList } from '@/components/ui/MonthlyList';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
@@ -29,10 +27,7 @@ function PointBalanceCard(): ReactNode {
     );
   }
   return (
-    <View accessible className="gap-1 overflow-hidden rounded-card bg-inverse p-5">
-      <View className="absolute -bottom-6 -right-5 opacity-15">
-        <Logo size={144} dropColor="brand" gaugeColor="inverse" />
-      </View>
+    <HeroCard accessible className="gap-1">
       <Text size="caption" color="onInverseMuted">
         {t('more.points.balance')}
       </Text>
@@ -42,7 +37,7 @@ function PointBalanceCard(): ReactNode {
       <Text size="caption" color="onInverseMuted">
         {t('more.points.rule')}
       </Text>
-    </View>
+    </HeroCard>
   );
 }
 

@@ -1,9 +1,9 @@
 import type { WashCoupon } from '@gadeuk/contracts/car-wash';
 import { countDaysBetween } from '@gadeuk/contracts/seoul-time';
-import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CardListItem } from '@/components/ui/Card';
 import { DaysLeftBadge } from '@/components/ui/DaysLeftBadge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -18,7 +18,6 @@ interface WashCouponRowProps {
   isLast: boolean;
 }
 
-/** The rows of a virtualised list, which together look like one card. */
 export function WashCouponRow({ coupon, today, isFirst, isLast }: WashCouponRowProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -26,14 +25,12 @@ export function WashCouponRow({ coupon, today, isFirst, isLast }: WashCouponRowP
   const date = (isThisYear ? formatMonthDay : formatDate)(coupon.validTo, language);
 
   return (
-    <View
+    <CardListItem
       accessible
       role="listitem"
-      className={clsx(
-        'flex-row items-center gap-3 border-x border-b border-border bg-surface px-4 py-3',
-        isFirst && 'rounded-t-card border-t',
-        isLast && 'rounded-b-card',
-      )}
+      isFirst={isFirst}
+      isLast={isLast}
+      className="flex-row items-center gap-3 px-4 py-3"
     >
       <View className="h-11 w-11 items-center justify-center rounded-field bg-tint">
         <Icon name="sparkles" />
@@ -49,6 +46,6 @@ export function WashCouponRow({ coupon, today, isFirst, isLast }: WashCouponRowP
           {t(isFirst ? 'carWash.coupons.next' : 'carWash.coupons.until', { date })}
         </Text>
       </View>
-    </View>
+    </CardListItem>
   );
 }

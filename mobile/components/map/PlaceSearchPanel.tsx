@@ -2,15 +2,14 @@ import { MAX_PLACE_QUERY_LENGTH, type Place } from '@gadeuk/contracts/places';
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDebouncedCallback } from 'use-debounce';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { IconButton } from '@/components/ui/IconButton';
 import { FormScrollView, Screen } from '@/components/ui/Screen';
-import { FONT_FAMILIES, TEXT_SIZES } from '@/constants/theme';
+import { TextInput } from '@/components/ui/TextInput';
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
-import { useTheme } from '@/hooks/useTheme';
 import { PlaceSuggestions } from './PlaceSuggestions';
 import { RecentPlaces } from './RecentPlaces';
 
@@ -23,7 +22,6 @@ interface PlaceSearchPanelProps {
 
 export function PlaceSearchPanel({ onSelect, onClose }: PlaceSearchPanelProps): ReactNode {
   const { t } = useTranslation();
-  const { colors, colorScheme } = useTheme();
   const { top } = useSafeAreaInsets();
   const [typedText, setTypedText] = useState('');
   const [query, setQuery] = useState({ text: '', isSubmitted: false });
@@ -60,15 +58,7 @@ export function PlaceSearchPanel({ onSelect, onClose }: PlaceSearchPanelProps): 
           enterKeyHint="search"
           autoCapitalize="none"
           autoCorrect={false}
-          keyboardAppearance={colorScheme}
-          placeholderTextColor={colors.textMuted}
-          maxFontSizeMultiplier={1.5}
           className="min-h-[50px] min-w-0 flex-1"
-          style={{
-            fontFamily: FONT_FAMILIES.regular,
-            fontSize: TEXT_SIZES.body.fontSize,
-            color: colors.text,
-          }}
         />
         {typedText !== '' && (
           <IconButton

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { Header } from '@/components/ui/Header';
+import { ScreenQueryContent } from '@/components/ui/QueryContent';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/components/ui/Screen';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { StepIndicator } from '@/components/ui/StepIndicator';
@@ -54,18 +54,17 @@ function RegistrationSkeleton(): ReactNode {
 
 export function RegisterCardScreen(): ReactNode {
   const { t } = useTranslation();
-  const { data: user, error, refetch } = useCachedQuery('user');
+  const userQuery = useCachedQuery('user');
   return (
     <Screen>
       <Header title={t('membership.registerCard')} />
-      {user?.memberLevel === 'full' && <RegistrationForm />}
-      {user?.memberLevel === 'basic' && <VerificationPrompt />}
-      {!user && (
-        <ScreenScrollView>
-          <ConnectionBanner offlineMessage={t('membership.register.offline')} />
-          {error ? <ErrorState error={error} onRetry={refetch} /> : <RegistrationSkeleton />}
-        </ScreenScrollView>
-      )}
+      <ScreenQueryContent
+        query={userQuery}
+        skeleton={<RegistrationSkeleton />}
+        offlineMessage={t('membership.register.offline')}
+      >
+        {(user) => (user.memberLevel === 'full' ? <RegistrationForm /> : <VerificationPrompt />)}
+      </ScreenQueryContent>
     </Screen>
   );
 }

@@ -1,11 +1,11 @@
 import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { FONT_FAMILIES, TEXT_SIZES } from '@/constants/theme';
+import { TextInput } from '@/components/ui/TextInput';
+import { TEXT_SIZES } from '@/constants/theme';
 import { useFittedTextSize } from '@/hooks/useFittedTextSize';
-import { useTheme } from '@/hooks/useTheme';
 import { groupThousands, normalizeAmountText } from '@/utils/amount-input';
 import type { AmountUnit } from '@/utils/order-form';
 
@@ -27,7 +27,6 @@ export function AmountInput({
   onChange,
 }: AmountInputProps): ReactNode {
   const { t } = useTranslation();
-  const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const value = unit === 'won' ? groupThousands(amountText) : amountText;
   const textSize = useFittedTextSize({
@@ -68,15 +67,10 @@ export function AmountInput({
             inputMode={unit === 'won' ? 'numeric' : 'decimal'}
             selectTextOnFocus
             allowFontScaling={false}
-            keyboardAppearance={colorScheme}
-            placeholderTextColor={colors.textMuted}
+            weight="bold"
+            color={color}
             className="h-full w-full p-0"
-            style={{
-              fontFamily: FONT_FAMILIES.bold,
-              fontSize: textSize.fontSize,
-              color: colors[color],
-              textAlign: 'center',
-            }}
+            style={{ fontSize: textSize.fontSize, textAlign: 'center' }}
           />
         </View>
       </View>

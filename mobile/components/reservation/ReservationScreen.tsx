@@ -3,11 +3,10 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
-import { Screen, ScreenScrollView } from '@/components/ui/Screen';
+import { ScreenQueryContent } from '@/components/ui/QueryContent';
+import { Screen } from '@/components/ui/Screen';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { useChangeEffect } from '@/hooks/useChangeEffect';
 import { useReservation } from '@/hooks/useReservation';
@@ -47,7 +46,7 @@ function ReservationContent({ order }: { order: FuelOrder }): ReactNode {
 export function ReservationScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { data: order, error, refetch } = useReservation(id);
+  const orderQuery = useReservation(id);
 
   return (
     <Screen>
@@ -62,14 +61,9 @@ export function ReservationScreen(): ReactNode {
           />
         }
       />
-      {order ? (
-        <ReservationContent order={order} />
-      ) : (
-        <ScreenScrollView>
-          <ConnectionBanner />
-          {error ? <ErrorState error={error} onRetry={refetch} /> : <ReservationSkeleton />}
-        </ScreenScrollView>
-      )}
+      <ScreenQueryContent query={orderQuery} skeleton={<ReservationSkeleton />}>
+        {(order) => <ReservationContent order={order} />}
+      </ScreenQueryContent>
     </Screen>
   );
 }

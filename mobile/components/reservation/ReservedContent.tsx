@@ -7,10 +7,10 @@ import { View } from 'react-native';
 import { CodeReminderPrompt } from '@/components/notifications/CodeReminderPrompt';
 import { DirectionsSheet } from '@/components/station/DirectionsSheet';
 import { StationSummaryRow } from '@/components/station/StationSummaryRow';
-import { Card, CARD_CLASS_NAME } from '@/components/ui/Card';
+import { CARD_CLASS_NAME } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Note } from '@/components/ui/Note';
-import { Text } from '@/components/ui/Text';
+import { NumberedSteps } from '@/components/ui/NumberedSteps';
 import { useIsPastDeadline } from '@/hooks/useIsPastDeadline';
 import { formatPaymentMethod } from '@/utils/payment-methods';
 import { EXPIRY_WARNING_SECONDS } from './Countdown';
@@ -44,28 +44,9 @@ function StationDirectionsCard({ station }: { station: StationSummary }): ReactN
   );
 }
 
-function InstructionsCard({ isSelf }: { isSelf: boolean }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Card className="gap-2.5">
-      {INSTRUCTION_KEYS.map((key, index) => (
-        <View key={key} accessible className="flex-row items-center gap-2.5">
-          <View className="h-7 w-7 items-center justify-center rounded-full bg-tint">
-            <Text size="caption" weight="bold" maxFontSizeMultiplier={1.3}>
-              {index + 1}
-            </Text>
-          </View>
-          <Text className="flex-1">
-            {t(`reservation.instructions.${isSelf ? 'self' : 'attended'}.${key}`)}
-          </Text>
-        </View>
-      ))}
-    </Card>
-  );
-}
-
 export function ReservedContent({ order, code }: { order: FuelOrder; code: string }): ReactNode {
   const { t } = useTranslation();
+  const serviceType = order.station.isSelf ? 'self' : 'attended';
   const isExpiring = useIsPastDeadline(
     Date.parse(order.expiresAt) - EXPIRY_WARNING_SECONDS * 1_000,
   );
@@ -74,7 +55,9 @@ export function ReservedContent({ order, code }: { order: FuelOrder; code: strin
       <ReservationSteps status="reserved" />
       <ReservationCodeCard order={order} code={code} />
       <StationDirectionsCard station={order.station} />
-      <InstructionsCard isSelf={order.station.isSelf} />
+      <NumberedSteps
+        steps={INSTRUCTION_KEYS.map((key) => t(`reservation.instructions.${serviceType}.${key}`))}
+      />
       <Note
         icon="shield-checkmark-outline"
         text={t('reservation.holdNote', {

@@ -1,8 +1,6 @@
 import type { User } from '@gadeuk/contracts/accounts';
 import type { ReactNode } from 'react';
-import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
-import { ErrorState } from '@/components/ui/ErrorState';
-import { ScreenScrollView } from '@/components/ui/Screen';
+import { ScreenQueryContent } from '@/components/ui/QueryContent';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 
@@ -17,14 +15,11 @@ function StepSkeleton(): ReactNode {
   );
 }
 
-/** Like `QueryContent`, for steps that bring their own scroll view and footer. */
 export function UserContent({ children }: { children: (user: User) => ReactNode }): ReactNode {
-  const { data: user, error, refetch } = useCachedQuery('user');
-  if (user) return children(user);
+  const userQuery = useCachedQuery('user');
   return (
-    <ScreenScrollView>
-      <ConnectionBanner />
-      {error ? <ErrorState error={error} onRetry={refetch} /> : <StepSkeleton />}
-    </ScreenScrollView>
+    <ScreenQueryContent query={userQuery} skeleton={<StepSkeleton />}>
+      {children}
+    </ScreenQueryContent>
   );
 }

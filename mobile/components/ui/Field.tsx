@@ -1,11 +1,10 @@
 import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
-import { TextInput, type TextInputProps, View } from 'react-native';
-import { FONT_FAMILIES, TEXT_SIZES } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
+import { type TextInputProps, View } from 'react-native';
 import { FieldError } from './FieldError';
 import { Text } from './Text';
+import { TextInput } from './TextInput';
 
 interface FieldProps<Values extends FieldValues, ParsedValues> extends TextInputProps {
   control: Control<Values, unknown, ParsedValues>;
@@ -32,7 +31,6 @@ export function Field<Values extends FieldValues, ParsedValues>({
   className,
   ...inputProps
 }: FieldProps<Values, ParsedValues>): ReactNode {
-  const { colors, colorScheme } = useTheme();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -61,15 +59,8 @@ export function Field<Values extends FieldValues, ParsedValues>({
             setIsFocused(false);
             onBlur();
           }}
-          keyboardAppearance={colorScheme}
-          placeholderTextColor={colors.textMuted}
-          maxFontSizeMultiplier={1.5}
+          size="label"
           className="min-h-[54px] min-w-0 flex-1 pl-4"
-          style={{
-            fontFamily: FONT_FAMILIES.regular,
-            fontSize: TEXT_SIZES.label.fontSize,
-            color: colors.text,
-          }}
           {...inputProps}
         />
         {trailing}

@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
@@ -9,6 +8,7 @@ import { useSeoulDate } from '@/hooks/useSeoulDate';
 import { formatMonth } from '@/utils/format';
 import { groupByMonth, type MonthSection } from '@/utils/month-sections';
 import { Banner } from './Banner';
+import { CardListItem } from './Card';
 import { QueryContent } from './QueryContent';
 import { useScreenContentStyle } from './Screen';
 import { SectionHeader } from './SectionHeader';
@@ -97,15 +97,9 @@ export function MonthlyList<Item extends { id: string }>({
         </View>
       )}
       renderItem={({ item, index, section }) => (
-        <View
-          className={clsx(
-            'overflow-hidden border-x border-b border-border bg-surface',
-            index === 0 && 'rounded-t-card border-t',
-            index === section.data.length - 1 && 'rounded-b-card',
-          )}
-        >
+        <CardListItem isFirst={index === 0} isLast={index === section.data.length - 1}>
           {renderRow(item)}
-        </View>
+        </CardListItem>
       )}
     />
   );
