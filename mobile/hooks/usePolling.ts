@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useAppDispatch } from '@/store/hooks';
 import type { AppThunk } from '@/store/root-reducer';
 import { startPolling } from '@/utils/polling';
+import { useIsInForeground } from './useIsInForeground';
 import { useIsOnline } from './useIsOnline';
 import { useServices } from './useServices';
 
@@ -13,7 +14,7 @@ export function usePolling<Argument>(
   const dispatch = useAppDispatch();
   const { pollIntervalMs } = useServices();
   const isOnline = useIsOnline();
-  const isInForeground = useAppSelector((state) => state.api.config.focused);
+  const isInForeground = useIsInForeground();
 
   useEffect(() => {
     if (argument === undefined || !isOnline || !isInForeground) return;

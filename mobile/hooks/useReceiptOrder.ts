@@ -4,12 +4,11 @@ import { api } from '@/store/api';
 import { historyApi } from '@/store/endpoints/history';
 import { ordersApi } from '@/store/endpoints/orders';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { pollOrder } from '@/store/order-updates';
 import type { QueryResult } from '@/store/query-result';
 import type { RootState } from '@/store/root-reducer';
 import { isPaymentSettled } from '@/utils/payment-timeline';
-import { useServices } from './useServices';
-
-const ERROR_BACKOFF_FACTOR = 5;
+import { usePolling } from './usePolling';
 
 const selectOrderHistory = historyApi.endpoints.getOrderHistory.select();
 
@@ -22,17 +21,10 @@ function selectListedOrder(state: RootState, orderId: string): FuelOrder | undef
 /** Has data at once when the app holds the order, and polls it until its payment is settled. */
 export function useReceiptOrder(orderId: string): QueryResult<FuelOrder> {
   const dispatch = useAppDispatch();
-  const { pollIntervalMs } = useServices();
   const listedOrder = useAppSelector((state) => selectListedOrder(state, orderId));
-  const { currentData: order = listedOrder, error } =
-    ordersApi.endpoints.getOrder.useQueryState(orderId);
-  const isUnsettled = order !== undefined && !isPaymentSettled(order);
-  const intervalMs = error ? pollIntervalMs * ERROR_BACKOFF_FACTOR : pollIntervalMs;
-  const { refetch } = ordersApi.endpoints.getOrder.useQuerySubscription(orderId, {
-    pollingInterval: isUnsettled ? intervalMs : 0,
-    skipPollingIfUnfocused: true,
-    refetchOnMountOrArgChange: true,
-  });
+  const query = ordersApi.useGetOrderQuery(orderId, { refetchOnMountOrArgChange: true });
+  const order = query.currentData ?? listedOrder;
+  usePolling(pollOrder, order && !isPaymentSettled(order) ? orderId : undefined);
 
   // The history is beneath the receipt, and must agree with it when the user goes back.
   const isListOutdated =
@@ -41,5 +33,5 @@ export function useReceiptOrder(orderId: string): QueryResult<FuelOrder> {
     if (isListOutdated) dispatch(api.util.invalidateTags(['Orders']));
   }, [isListOutdated, dispatch]);
 
-  return { data: order, error, refetch };
+  return { data: order, error: query.error, refetch: query.refetch };
 }

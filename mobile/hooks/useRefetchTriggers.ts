@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { api } from '@/store/api';
 import { connectivityChanged, selectConnectionStatus } from '@/store/connection';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useIsInForeground } from './useIsInForeground';
 import { useServices } from './useServices';
 
 const POLL_INTERVALS_PER_RETRY = 5;
@@ -12,9 +13,8 @@ const { onFocus, onFocusLost, onOnline, onOffline } = api.internalActions;
 export function useRefetchTriggers(): void {
   const dispatch = useAppDispatch();
   const { connectivity, pollIntervalMs } = useServices();
-  const isRetrying = useAppSelector(
-    (state) => selectConnectionStatus(state) === 'unreachable' && state.api.config.focused,
-  );
+  const isInForeground = useIsInForeground();
+  const isRetrying = useAppSelector(selectConnectionStatus) === 'unreachable' && isInForeground;
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (status) =>

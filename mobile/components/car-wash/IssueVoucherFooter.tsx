@@ -73,8 +73,7 @@ export function IssueVoucherFooter({
         message={t('carWash.secondVoucher.message', { title: nextCoupon?.title })}
         primaryAction={{
           label: t('carWash.secondVoucher.confirm'),
-          // The button is still on screen while the sheet closes.
-          disabled: !isOnline || !isConfirming,
+          disabled: !isOnline,
           onPress: handleIssue,
         }}
         secondaryAction={{

@@ -1,5 +1,5 @@
 import type { WashVoucher } from '@gadeuk/contracts/car-wash';
-import { type ReactNode, useEffect, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { Barcode } from '@/components/barcode/Barcode';
@@ -8,6 +8,7 @@ import { CARD_CLASS_NAME } from '@/components/ui/Card';
 import { Entrance } from '@/components/ui/Entrance';
 import { IconCircle } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useChangeEffect } from '@/hooks/useChangeEffect';
 import { playHaptic } from '@/utils/haptics';
 import { NearestWashRow } from './NearestWashRow';
 
@@ -25,15 +26,11 @@ export function VoucherStatusBadge({ status }: Pick<WashVoucher, 'status'>): Rea
 /** Signals a redemption that happens while the ticket is on screen. */
 function useRedemptionFeedback(status: WashVoucher['status']): void {
   const { t } = useTranslation();
-  const previousStatusRef = useRef(status);
-
-  useEffect(() => {
-    if (previousStatusRef.current === 'issued' && status === 'used') {
-      playHaptic('success');
-      AccessibilityInfo.announceForAccessibility(t('carWash.voucher.usedTitle'));
-    }
-    previousStatusRef.current = status;
-  }, [status, t]);
+  useChangeEffect(status, () => {
+    if (status !== 'used') return;
+    playHaptic('success');
+    AccessibilityInfo.announceForAccessibility(t('carWash.voucher.usedTitle'));
+  });
 }
 
 function TicketHeader({ voucher }: VoucherProps): ReactNode {

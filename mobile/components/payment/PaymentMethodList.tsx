@@ -31,16 +31,13 @@ function ActionErrorBanner({ action, error }: PaymentMethodActionResult): ReactN
 /** `methods` is newest first. */
 export function PaymentMethodList({ methods }: { methods: PaymentMethod[] }): ReactNode {
   const { t } = useTranslation();
-  // The selection outlives isSheetOpen, so that the sheet keeps its content while it closes.
   const [selectedMethod, setSelectedMethod] = useState<PaymentMethod>();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [lastResult, setLastResult] = useState<PaymentMethodActionResult>();
-  const closeSheet = (): void => setIsSheetOpen(false);
+  const closeSheet = (): void => setSelectedMethod(undefined);
 
   function openSheet(method: PaymentMethod): void {
     setLastResult(undefined);
     setSelectedMethod(method);
-    setIsSheetOpen(true);
   }
 
   function handleFinish(result: PaymentMethodActionResult): void {
@@ -75,10 +72,9 @@ export function PaymentMethodList({ methods }: { methods: PaymentMethod[] }): Re
           <Note icon="lock-closed-outline" text={t('payment.privacyNote')} />
         </>
       )}
-      <Sheet isOpen={isSheetOpen} onClose={closeSheet}>
+      <Sheet isOpen={selectedMethod !== undefined} onClose={closeSheet}>
         {selectedMethod && (
           <PaymentMethodActions
-            key={selectedMethod.id}
             method={selectedMethod}
             nextDefaultMethod={
               selectedMethod.isDefault

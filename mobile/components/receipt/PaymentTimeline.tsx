@@ -1,5 +1,5 @@
 import type { FuelOrder } from '@gadeuk/contracts/orders';
-import { type ReactNode, useEffect, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { AmountRow } from '@/components/ui/AmountRow';
@@ -8,6 +8,7 @@ import { Entrance } from '@/components/ui/Entrance';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { ColorName } from '@/constants/theme';
+import { useChangeEffect } from '@/hooks/useChangeEffect';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatMonthDay, formatTime, formatWon } from '@/utils/format';
 import { getOrderTime } from '@/utils/order-outcome';
@@ -62,13 +63,7 @@ export function PaymentTimeline({ order }: { order: FuelOrder }): ReactNode {
   const steps = buildPaymentTimeline(order);
   const isMoneyReturned = steps.some(({ type }) => type === 'voided' || type === 'refunded');
   const announcement = steps.map(({ type }) => t(`receipt.steps.${type}`)).join(', ');
-  const lastAnnouncementRef = useRef(announcement);
-
-  useEffect(() => {
-    if (announcement === lastAnnouncementRef.current) return;
-    lastAnnouncementRef.current = announcement;
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useChangeEffect(announcement, () => AccessibilityInfo.announceForAccessibility(announcement));
 
   return (
     <Card className="gap-2">

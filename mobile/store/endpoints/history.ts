@@ -2,16 +2,9 @@ import type { PointEntry } from '@gadeuk/contracts/benefits';
 import type { FuelOrder, OrderExportQuery } from '@gadeuk/contracts/orders';
 import type { List } from '@gadeuk/contracts/primitives';
 import { api } from '../api';
+import { type Cursor, CURSOR_PAGING } from '../cursor-paging';
 
 const BYTE_ORDER_MARK = '\uFEFF';
-
-/** `null` requests the first page. */
-type Cursor = string | null;
-
-const CURSOR_PAGING = {
-  initialPageParam: null,
-  getNextPageParam: (lastPage: List<unknown>) => lastPage.nextCursor,
-};
 
 export const historyApi = api.injectEndpoints({
   endpoints: (build) => ({

@@ -1,15 +1,13 @@
 import type { NotificationList, NotificationReadResponse } from '@gadeuk/contracts/notifications';
 import type { NotificationPermission } from '@/services/notifications';
 import { api } from '../api';
+import { type Cursor, CURSOR_PAGING } from '../cursor-paging';
 import type { ThunkDependencies } from '../thunk-dependencies';
 
 export const notificationsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getInbox: build.infiniteQuery<NotificationList, void, string | null>({
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: (lastPage) => lastPage.nextCursor,
-      },
+    getInbox: build.infiniteQuery<NotificationList, void, Cursor>({
+      infiniteQueryOptions: CURSOR_PAGING,
       query: ({ pageParam }) => ({
         url: '/notifications',
         params: { cursor: pageParam ?? undefined },
