@@ -18,7 +18,7 @@ const AMOUNT_DEBOUNCE_MS = 300;
 export interface OrderQuote {
   /** The latest quote received, which may be for earlier values of the form. */
   quote?: Quote;
-  /** Exists only while `quote` is current, so that no order is placed on a stale one. */
+  /** Exists only while `quote` is current, so that no order is submitted with a stale one. */
   orderRequest?: OrderRequest;
   isUpdating: boolean;
   isAmountInvalid: boolean;

@@ -18,7 +18,7 @@ function selectListedOrder(state: RootState, orderId: string): FuelOrder | undef
   return [...historyOrders, lastCompletedOrder].find((order) => order?.id === orderId);
 }
 
-/** Has data at once when the app holds the order, and polls it until its payment is settled. */
+/** Has data at once when the order is cached, and polls it until its payment is settled. */
 export function useReceiptOrder(orderId: string): QueryResult<FuelOrder> {
   const dispatch = useAppDispatch();
   const listedOrder = useAppSelector((state) => selectListedOrder(state, orderId));

@@ -21,7 +21,7 @@ function selectListedStation(state: RootState, stationId: string): Station | und
     .find(({ id }) => id === stationId);
 }
 
-/** Has data at once when a loaded list holds the station, and refreshes it from the server. */
+/** Has data at once when a loaded list contains the station, and refreshes it from the server. */
 export function useStation(stationId: string): QueryResult<Station> {
   const { currentData, error, refetch } = stationsApi.useGetStationQuery(stationId);
   const data = useAppSelector((state) => currentData ?? selectListedStation(state, stationId));

@@ -12,7 +12,7 @@ interface SettingsEditor {
   saveError: unknown;
 }
 
-/** The offline cache holds only confirmed settings, so a failed update rolls back by itself. */
+/** The offline cache stores only confirmed settings, so a failed update rolls back by itself. */
 export function useUpdateSettings(): SettingsEditor {
   const query = useCachedQuery('settings');
   const [sendUpdate, { isLoading, originalArgs, error }] = settingsApi.useUpdateSettingsMutation();

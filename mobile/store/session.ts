@@ -63,5 +63,5 @@ export const { signInAttemptChanged, sessionStarted, onboardingOpened, sessionEn
   sessionSlice.actions;
 export const { selectIsSignedIn, selectStartPath, selectActiveProvider } = sessionSlice.selectors;
 
-/** Every slice that holds an account's data resets on these actions. */
+/** Every slice that stores an account's data resets on these actions. */
 export const isSessionChange = isAnyOf(sessionStarted, sessionEnded);

@@ -5,7 +5,7 @@ import { extractDigits } from './digits';
 import { groupDigits } from './format';
 
 const MAX_CARD_NUMBER_LENGTH = 19;
-const USUAL_CARD_NUMBER_LENGTH = 16;
+const STANDARD_CARD_NUMBER_LENGTH = 16;
 
 const cardNumberSchema = z
   .string()
@@ -60,7 +60,7 @@ export function getNextCardField(
 ): keyof CardDetails | undefined {
   // One in ten shorter prefixes passes the checksum too, so the checksum alone is not enough.
   const isNumberComplete =
-    extractDigits(number, MAX_CARD_NUMBER_LENGTH).length === USUAL_CARD_NUMBER_LENGTH &&
+    extractDigits(number, MAX_CARD_NUMBER_LENGTH).length === STANDARD_CARD_NUMBER_LENGTH &&
     isCardNumberValid(number);
   if (editedField === 'number' && isNumberComplete) return 'expiry';
   if (editedField === 'expiry' && expiry.length === 'MM/YY'.length) return 'passwordPrefix';

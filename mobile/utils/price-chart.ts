@@ -4,7 +4,7 @@ import type { Point, Size } from './map-geometry';
 const MIN_PRICE_RANGE = 40;
 
 interface PriceChart {
-  /** SVG path data. A price holds until the next change, so the line is a series of steps. */
+  /** SVG path data. A price applies until the next change, so the line is a series of steps. */
   linePath: string;
   lastPoint: Point;
 }

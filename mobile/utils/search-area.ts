@@ -20,7 +20,7 @@ import {
 
 export const DEFAULT_ZOOM = 14;
 const PLACE_ZOOMS: Partial<Record<PlaceKind, number>> = { province: 11, district: 13, town: 13 };
-/** Below this zoom, a view of a city holds more stations than `CLOSE_STATION_LIMIT`. */
+/** Below this zoom, a view of a city contains more stations than `CLOSE_STATION_LIMIT`. */
 const MIN_CLOSE_ZOOM = 12.5;
 const CLOSE_STATION_LIMIT = 100;
 const MIN_LISTED_STATION_COUNT = 10;

@@ -158,7 +158,7 @@ describe('optional consents', () => {
 });
 
 describe('deletion', () => {
-  it('lists what the account holds', async () => {
+  it('lists what the deletion removes', async () => {
     const user = await backend.createTestUser(server);
     await backend.grantTestPoints(server, user.id, 1_200);
     await backend.createTestMembershipCard(server, user.id, { usedBenefit: 30_000 });

@@ -69,7 +69,7 @@ it('offers the station that the user is at when the form has another', async () 
   expect(await screen.findByText('강남주유소')).toBeOnTheScreen();
 });
 
-it('pays only after the user confirms an unusual fuel type and a station over 30 km away', async () => {
+it('pays only after the user accepts both the fuel warning and the distance warning', async () => {
   const { user, station, phone } = await createGasolineUser();
   phone.location.position = { lat: 37.2, lng: 127.0364 };
   await renderApp(phone, `/order?stationId=${station.id}`);
@@ -111,7 +111,7 @@ it('reports litres that cost more than the order limit', async () => {
   expect(screen.getByRole('button', { name: 'Reserve & pay' })).toBeDisabled();
 });
 
-it('shows a full tank as a maximum with a hold of 150,000 won', async () => {
+it('shows a full tank as a maximum with an authorization of 150,000 won', async () => {
   const { phone } = await createGasolineUser();
   await renderApp(phone, '/order');
 

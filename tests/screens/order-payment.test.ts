@@ -138,7 +138,7 @@ it("shows the provider's message for an unknown decline reason", async () => {
   expect(await screen.findByText(/“이용할 수 없는 업종입니다”/)).toBeOnTheScreen();
 });
 
-it('places the order on a retry after a gateway timeout', async () => {
+it('creates the order on a retry after a gateway timeout', async () => {
   const { phone } = await createGasolineUser();
   server.paymentGateway.faults.failNextCall('authorizePayment', () =>
     Promise.reject(new Error('The gateway timed out')),
@@ -152,7 +152,7 @@ it('places the order on a retry after a gateway timeout', async () => {
   expect(await screen.findByText(CODE_PATTERN)).toBeOnTheScreen();
 });
 
-it('shows the new total and places no order when the price has risen', async () => {
+it('shows the new total and creates no order when the price has risen', async () => {
   const { user, station, phone } = await createGasolineUser();
   await renderApp(phone, '/order');
   await screen.findByText('₩49,091');

@@ -206,7 +206,7 @@ it('opens the receipt from Home when the order completes, and then shows the ear
   expect(await screen.findByLabelText('Points, 243')).toBeOnTheScreen();
 });
 
-it('reserves the same order again an hour after it was placed', async () => {
+it('reserves the same order again an hour after it was created', async () => {
   const { user, phone, path } = await createUserWithReservation({ fullTank: true });
   server.clock.advanceSeconds(3_600);
   await renderApp(phone, path);

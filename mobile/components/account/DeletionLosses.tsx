@@ -29,7 +29,7 @@ function LossRow({ icon, name, quantity, subtitle }: LossRowProps): ReactNode {
   );
 }
 
-/** Lists what the account holds. A kind that it has none of is left out. */
+/** Lists what a deletion removes. A row whose `quantity` is 0 is omitted. */
 export function DeletionLosses({ benefits }: { benefits: Benefits }): ReactNode {
   const { t } = useTranslation();
   const { data: cards = [] } = useCachedQuery('cards');

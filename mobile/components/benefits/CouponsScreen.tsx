@@ -56,7 +56,7 @@ export function CouponsScreen(): ReactNode {
   const { t } = useTranslation();
   const today = useSeoulDate();
   const query = useCachedQuery('benefits');
-  // The offline cache can hold a coupon that has expired since.
+  // The offline cache can contain a coupon that has expired since.
   const coupons = (query.data?.coupons ?? [])
     .filter(({ validTo }) => validTo >= today)
     .sort((first, second) => first.validTo.localeCompare(second.validTo));

@@ -19,7 +19,7 @@ import { EventFooter } from './EventFooter';
 import { EventPoster } from './EventPoster';
 import { EventRewardCard } from './EventRewardCard';
 
-/** Has data at once when the event list holds the event. */
+/** Has data at once when the event list contains the event. */
 function useEvent(eventId: string): QueryResult<MemberEvent> {
   const { currentData, error, refetch } = eventsApi.useGetEventQuery(eventId);
   const { data: events } = eventsApi.endpoints.getEvents.useQueryState();

@@ -7,7 +7,7 @@ import { useOrderPaymentMethod } from '@/hooks/useOrderPaymentMethod';
 import { useOrderQuote } from '@/hooks/useOrderQuote';
 import { useOrderStation } from '@/hooks/useOrderStation';
 import { useAppDispatch } from '@/store/hooks';
-import { placeOrder } from '@/store/place-order';
+import { submitOrder } from '@/store/submit-order';
 import type { OrderForm } from '@/utils/order-form';
 import { AmountCard } from './AmountCard';
 import { DiscountSection } from './DiscountSection';
@@ -43,11 +43,11 @@ export function FuelOrderForm({
     isLoading: canPay && isUpdating,
   };
 
-  function submitOrder(paymentMethodId = paymentMethod?.id): void {
+  function submitForm(paymentMethodId = paymentMethod?.id): void {
     if (!orderRequest) return;
     Keyboard.dismiss();
     void dispatch(
-      placeOrder({ ...orderRequest, paymentMethodId }, t('order.footer.biometricPrompt')),
+      submitOrder({ ...orderRequest, paymentMethodId }, t('order.footer.biometricPrompt')),
     );
   }
 
@@ -70,7 +70,7 @@ export function FuelOrderForm({
           buttonState={buttonState}
           fuelType={form.fuelType}
           station={station}
-          onConfirm={submitOrder}
+          onConfirm={submitForm}
           onChangeStation={openPicker}
         />
       </OrderFooter>
@@ -83,7 +83,7 @@ export function FuelOrderForm({
         paymentMethod={paymentMethod}
         requestedAmount={orderQuote.quote?.requestedAmount}
         buttonState={buttonState}
-        onRetry={submitOrder}
+        onRetry={submitForm}
         onChangeStation={openPicker}
       />
     </>

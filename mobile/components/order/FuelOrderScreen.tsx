@@ -11,7 +11,7 @@ import { FuelOrderSkeleton } from './FuelOrderSkeleton';
 import { PayingOverlay } from './PayingOverlay';
 import { StationChoice } from './StationPicker';
 
-/** Fills the cart once, so that a later position or response never changes the form. */
+/** Initialises the cart once, so that a later position or response never changes the form. */
 function CartLoader(): ReactNode {
   const dispatch = useAppDispatch();
   const params = useLocalSearchParams<{ stationId?: string; pickStation?: string }>();

@@ -9,7 +9,7 @@ import { usePolling } from '@/hooks/usePolling';
 import { isRecentlyCompleted, selectActiveOrder } from '@/store/active-order';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { outcomeShown } from '@/store/order-attempt';
-import { checkPendingOrder } from '@/store/place-order';
+import { checkPendingOrder } from '@/store/submit-order';
 import { playHaptic } from '@/utils/haptics';
 
 /** Keeps the active order current, and opens its receipt for a user who is watching Home. */

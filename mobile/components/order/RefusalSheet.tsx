@@ -44,7 +44,7 @@ interface RefusalSheetProps {
   onChangeStation: () => void;
 }
 
-/** Says why the latest attempt placed no order, and offers the next step. */
+/** Says why the latest attempt created no order, and offers the next step. */
 export function RefusalSheet({
   paymentMethod,
   requestedAmount,

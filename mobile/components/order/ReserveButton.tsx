@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { OrderStation } from '@/hooks/useOrderStation';
 import { useAppSelector } from '@/store/hooks';
-import { selectIsPlacingOrder } from '@/store/place-order';
+import { selectIsSubmittingOrder } from '@/store/submit-order';
 import { openAddPaymentMethod } from '@/utils/navigation';
 import { listOrderWarnings, type OrderWarning } from '@/utils/order-warnings';
 import type { PayButtonState } from './pay-button-state';
@@ -29,7 +29,7 @@ export function ReserveButton({
 }: ReserveButtonProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const isPlacingOrder = useAppSelector(selectIsPlacingOrder);
+  const isSubmittingOrder = useAppSelector(selectIsSubmittingOrder);
   const defaultFuelType = useAppSelector((state) => state.offlineCache.settings?.defaultFuelType);
   const needsPaymentMethod = useAppSelector(
     (state) => state.offlineCache.paymentMethods?.length === 0,
@@ -48,7 +48,7 @@ export function ReserveButton({
       <Button
         label={t('order.footer.submit')}
         disabled={buttonState.disabled}
-        isLoading={buttonState.isLoading || isPlacingOrder}
+        isLoading={buttonState.isLoading || isSubmittingOrder}
         onPress={() => confirmWarnings(listOrderWarnings({ fuelType, defaultFuelType, station }))}
       />
       {warning && (

@@ -33,7 +33,7 @@ export function PaymentConfirmationSetting(): ReactNode {
   const [wasRefused, setWasRefused] = useState(false);
 
   async function changeSetting(isOn: boolean): Promise<void> {
-    // Otherwise anyone holding the unlocked phone could turn the check off and then pay.
+    // Otherwise anyone with the unlocked phone could turn the check off and then pay.
     const isAllowed = isOn || (await biometrics.authenticateUser(t('payment.confirmation.prompt')));
     setWasRefused(!isAllowed);
     if (isAllowed) dispatch(deviceValuesChanged({ confirmsPayments: isOn }));

@@ -33,7 +33,7 @@ function ChargeSummary({ order }: { order: FuelOrder }): ReactNode {
   );
 }
 
-/** The charge and the savings, or what happened in place of an ordinary fill. */
+/** The charge and the savings, or a description of any outcome other than `completed`. */
 export function ReceiptHero({ order }: { order: FuelOrder }): ReactNode {
   const { t } = useTranslation();
   const outcome = getOrderOutcome(order);

@@ -23,7 +23,7 @@ function convertPermission({
   canAskAgain,
 }: Notifications.NotificationPermissionsStatus): NotificationPermission {
   if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
-  // Android can hold the permission while the app's notifications are switched off in Settings.
+  // Android can report `granted` while the app's notifications are switched off in Settings.
   return canAskAgain && !granted ? 'requestable' : 'blocked';
 }
 

@@ -5,7 +5,7 @@ import { api } from '../api';
 import { offlineCacheChanged } from '../offline-cache';
 import type { AppThunk } from '../root-reducer';
 
-/** An order placed before the list is refetched must already use the new default. */
+/** An order submitted before the list is refetched must already use the new default. */
 function cacheDefaultPaymentMethod(defaultMethod: PaymentMethod): AppThunk {
   return (dispatch, getState) => {
     const cachedMethods = getState().offlineCache.paymentMethods ?? [];

@@ -1,5 +1,5 @@
 // Some phones refuse a value over 2,048 bytes, so a text is stored as chunks and a header.
-// A write fills the unused one of two slots and then replaces the header, so an interrupted write
+// A write goes to the unused one of two slots and then replaces the header, so an interrupted write
 // leaves the previous text whole.
 import { z } from 'zod';
 import type { SecureStorage } from '@/services/secure-storage';

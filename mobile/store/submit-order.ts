@@ -29,7 +29,7 @@ const UNKNOWN_OUTCOME_CODES: ApiError['code'][] = [
 const REPLAYED_CODES: ApiError['code'][] = ['payment_declined', 'payment_timeout'];
 
 /** True from the tap until the refusal or the reservation is on screen. */
-export function selectIsPlacingOrder({ orderAttempt, offlineCache }: RootState): boolean {
+export function selectIsSubmittingOrder({ orderAttempt, offlineCache }: RootState): boolean {
   return Boolean(orderAttempt.isSending || offlineCache.pendingOrder || orderAttempt.orderId);
 }
 
@@ -83,9 +83,9 @@ function sendOrder(pendingOrder: PendingOrder): AppThunk<Promise<void>> {
 }
 
 /** The outcome goes to `orderAttempt`, so it is shown even when the user has left the form. */
-export function placeOrder(request: OrderRequest, promptMessage: string): AppThunk<Promise<void>> {
+export function submitOrder(request: OrderRequest, promptMessage: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    if (selectIsPlacingOrder(getState())) return;
+    if (selectIsSubmittingOrder(getState())) return;
     const { retryableOrder } = getState().orderAttempt;
     dispatch(attemptStarted());
 
