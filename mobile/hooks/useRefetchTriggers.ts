@@ -3,7 +3,6 @@ import { AppState } from 'react-native';
 import { api } from '@/store/api';
 import { connectivityChanged, selectConnectionStatus } from '@/store/connection';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { useIsInForeground } from './useIsInForeground';
 import { useServices } from './useServices';
 
 const POLL_INTERVALS_PER_RETRY = 5;
@@ -13,8 +12,9 @@ const { onFocus, onFocusLost, onOnline, onOffline } = api.internalActions;
 export function useRefetchTriggers(): void {
   const dispatch = useAppDispatch();
   const { connectivity, pollIntervalMs } = useServices();
-  const isInForeground = useIsInForeground();
-  const isRetrying = useAppSelector(selectConnectionStatus) === 'unreachable' && isInForeground;
+  const isRetrying = useAppSelector(
+    (state) => selectConnectionStatus(state) === 'unreachable' && state.api.config.focused,
+  );
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (status) =>

@@ -5,6 +5,7 @@ import type { FlatList } from 'react-native';
 import { TabHeader } from '@/components/ui/Header';
 import { Screen, ScreenList } from '@/components/ui/Screen';
 import { useCarWash } from '@/hooks/useCarWash';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { groupVouchers } from '@/utils/car-wash';
 import { CarWashSummary } from './CarWashSummary';
 import { CouponsPlaceholder } from './CouponsPlaceholder';
@@ -15,12 +16,14 @@ import { WashCouponRow } from './WashCouponRow';
 export function CarWashScreen(): ReactNode {
   const { t } = useTranslation();
   const { today, vouchers, couponsQuery } = useCarWash();
+  const isOnline = useIsOnline();
   const listRef = useRef<FlatList<WashCoupon>>(null);
   const { currentVouchers, pastVouchers } = groupVouchers(vouchers, today);
   const coupons = couponsQuery.data ?? [];
   const hasNoCoupons = couponsQuery.data?.length === 0;
-  const showsOnlyError =
-    !couponsQuery.data && couponsQuery.error !== undefined && currentVouchers.length === 0;
+  const hasFailed = !couponsQuery.data && couponsQuery.error !== undefined;
+  // Offline, the disabled button stays, because the banner explains it.
+  const showsOnlyError = isOnline && hasFailed && currentVouchers.length === 0;
 
   return (
     <Screen>

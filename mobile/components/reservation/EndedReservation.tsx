@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AmountRow } from '@/components/ui/AmountRow';
 import { Button } from '@/components/ui/Button';
+import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Note } from '@/components/ui/Note';
 import { ScreenFooter, ScreenScrollView } from '@/components/ui/Screen';
@@ -38,6 +39,7 @@ export function EndedReservation({
   return (
     <>
       <ScreenScrollView>
+        <ConnectionBanner />
         <EmptyState
           illustration={<HiddenCodeIllustration icon={status === 'expired' ? 'time' : 'close'} />}
           title={t(`reservation.ended.${status}`)}

@@ -46,7 +46,7 @@ export function Button({
       onPress={() => onPress()}
       className={clsx(
         'flex-row items-center justify-center gap-2 rounded-full border py-2',
-        size === 'large' ? 'min-h-14 px-4' : 'min-h-11 px-6',
+        size === 'large' ? 'min-h-14 px-4' : 'min-h-11 px-5',
         appearance.className,
         className,
       )}
