@@ -87,7 +87,7 @@ describe('cards', () => {
     expect(phone.brightness.isRaised).toBe(true);
   });
 
-  it('states the age of the cards and disables adding one after an offline start', async () => {
+  it('states the age of the cards after an offline start', async () => {
     const { phone } = await openCard();
     await closeApp();
     phone.connectivity.setIsOnline(false);
@@ -95,7 +95,15 @@ describe('cards', () => {
     await renderApp(phone, '/membership');
 
     expect(await screen.findByText(/^Benefits as of 09:0\d today/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Buy card' })).toBeDisabled();
+  });
+
+  it('disables adding a card while offline', async () => {
+    const phone = await createTestPhone(await backend.createTestUser(server));
+    phone.connectivity.setIsOnline(false);
+
+    await renderApp(phone, '/membership');
+
+    expect(await screen.findByRole('button', { name: 'Buy card' })).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Register card' })).toBeDisabled();
   });
 });

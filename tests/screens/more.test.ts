@@ -57,6 +57,20 @@ describe('rows', () => {
   });
 });
 
+describe('an open sheet', () => {
+  it('hides the screen from TalkBack', async () => {
+    await openAsMember('/more');
+    const tab = await screen.findByRole('tab', { name: 'More' });
+
+    await userEvent.press(screen.getByText('Theme'));
+
+    const [hiddenView] = screen.UNSAFE_getAllByProps({
+      importantForAccessibility: 'no-hide-descendants',
+    });
+    expect(hiddenView.findAll((element) => element === tab).length).toBe(1);
+  });
+});
+
 describe('settings', () => {
   it('saves the default fuel type', async () => {
     const { user } = await openAsMember('/more');

@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { dropPostResponses, pressButton } from './support/phone-events';
 import { createTestPhone, renderApp } from './support/render-app';
 import { backend, server } from './support/test-server';
@@ -103,6 +104,19 @@ describe('sending a code', () => {
     await submitPhone('02-123-4567');
 
     expect(await screen.findByText(/Enter a Korean mobile number/)).toBeOnTheScreen();
+  });
+
+  it('announces a field error to screen readers', async () => {
+    await openAsBasicMember('/verify');
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await submitPhone('02-123-4567');
+
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+        expect.stringMatching(/Enter a Korean mobile number/),
+      ),
+    );
   });
 
   it('keeps the form when the SMS gateway fails', async () => {
