@@ -45,7 +45,13 @@ export function Banner({ tone, icon, title, message, action }: BannerProps): Rea
       </View>
       {action && (
         <Touchable hitSlop={13} className="max-w-[35%]" onPress={() => action.onPress()}>
-          <Text size="caption" weight="bold" color={accentColor} className="text-right underline">
+          <Text
+            size="caption"
+            weight="bold"
+            color={accentColor}
+            maxFontSizeMultiplier={1.4}
+            className="text-right underline"
+          >
             {action.label}
           </Text>
         </Touchable>

@@ -63,8 +63,8 @@ export function Header({
 export function TabHeader({ title, trailing }: HeaderProps): ReactNode {
   return (
     <HeaderBar>
-      <View className="min-h-[60px] flex-row items-center gap-3 px-5 py-2">
-        <Text role="heading" size="title" weight="bold" color="onBar" className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-3 px-5 py-3.5">
+        <Text role="heading" size="title" weight="bold" color="onBar" className="grow">
           {title}
         </Text>
         {trailing}

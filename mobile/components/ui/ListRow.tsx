@@ -51,7 +51,7 @@ export function ListRow({ value, trailing, onPress, ...contentProps }: ListRowPr
           {value}
         </Text>
       )}
-      {trailing}
+      {Boolean(trailing) && <View className="max-w-[50%]">{trailing}</View>}
       {onPress && <Icon name="chevron-forward" size={18} color="textMuted" />}
     </>
   );
