@@ -70,7 +70,12 @@ export function MapScreen(): ReactNode {
   return (
     <Screen>
       {/* The map stays mounted beneath the list and the search, so that it keeps its camera. */}
-      <View aria-hidden={showsList || isSearchOpen} className="absolute inset-0">
+      <View
+        // A change of `aria-hidden` on a collapsable view detaches its children, which resets the map.
+        collapsable={false}
+        aria-hidden={showsList || isSearchOpen}
+        className="absolute inset-0"
+      >
         {status !== 'unavailable' && (
           <StationMap
             key={retryCount}

@@ -34,7 +34,7 @@ export function PayingOverlay({ children }: { children: ReactNode }): ReactNode 
   const isPaying = useAppSelector((state) => state.offlineCache.pendingOrder !== undefined);
   return (
     <View className="flex-1">
-      <View aria-hidden={isPaying} className="flex-1">
+      <View collapsable={false} aria-hidden={isPaying} className="flex-1">
         {children}
       </View>
       {isPaying && <PayingState />}
