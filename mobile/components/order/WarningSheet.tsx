@@ -57,8 +57,16 @@ export function WarningSheet({
       tone="danger"
       title={t('order.warnings.fuelTitle', fuelNames)}
       message={t('order.warnings.fuelMessage')}
-      primaryAction={{ ...acceptAction, label: t('order.warnings.fuelConfirm', fuelNames) }}
-      secondaryAction={{ label: t('order.warnings.fuelReject', fuelNames), onPress: correctOrder }}
+      primaryAction={{
+        ...acceptAction,
+        variant: 'danger',
+        label: t('order.warnings.fuelConfirm', fuelNames),
+      }}
+      secondaryAction={{
+        variant: 'primary',
+        label: t('order.warnings.fuelReject', fuelNames),
+        onPress: correctOrder,
+      }}
     />
   );
 }
