@@ -66,7 +66,7 @@ function BuyAgainFooter(): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   return (
-    <ScreenFooter>
+    <ScreenFooter isRaised>
       <Button
         label={t('membership.buyCard')}
         disabled={!isOnline}

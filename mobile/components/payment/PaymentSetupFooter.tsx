@@ -28,7 +28,7 @@ export function PaymentSetupFooter({
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { from } = useLocalSearchParams<{ from?: string }>();
   return (
-    <ScreenFooter>
+    <ScreenFooter isRaised>
       {state.status === 'failed' && !isKeyboardVisible && (
         <Banner
           tone={state.messageKey === 'payment.failures.cancelled' ? 'tint' : 'danger'}

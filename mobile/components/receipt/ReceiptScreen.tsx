@@ -86,7 +86,7 @@ export function ReceiptScreen(): ReactNode {
         </QueryContent>
       </ScreenScrollView>
       {order && (
-        <ScreenFooter>
+        <ScreenFooter isRaised>
           {hasShareFailed && <FieldError message={t('receipt.shareFailed')} />}
           <Button
             label={t('common.done')}

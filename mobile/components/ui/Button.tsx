@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 
 const VARIANTS = {
   primary: { className: 'border-brand bg-brand', color: 'onBrand' },
-  secondary: { className: 'border-border bg-surface', color: 'text' },
+  secondary: { className: 'border-controlBorder bg-surface', color: 'text' },
   danger: { className: 'border-dangerSurface bg-dangerSurface', color: 'danger' },
   disabled: { className: 'border-border bg-border', color: 'textMuted' },
 } as const satisfies Record<string, { className: string; color: ColorName }>;

@@ -38,7 +38,7 @@ export function Chip({
       className={clsx(
         'min-h-11 flex-row items-center justify-center gap-1.5 rounded-full border py-1',
         isStretched ? 'grow px-1' : 'px-4',
-        isSelected ? 'border-selected bg-selected' : 'border-border bg-surface',
+        isSelected ? 'border-selected bg-selected' : 'border-controlBorder bg-surface',
         className,
       )}
       {...props}

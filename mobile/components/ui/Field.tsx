@@ -36,7 +36,7 @@ export function Field<Values extends FieldValues, ParsedValues>({
     fieldState,
   } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderClassName = isFocused ? 'border-text' : 'border-border';
+  const validBorderClassName = isFocused ? 'border-text' : 'border-controlBorder';
 
   return (
     <View className={clsx('gap-1.5', className)}>

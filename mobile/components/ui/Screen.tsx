@@ -108,8 +108,8 @@ export function ScreenFooter({
     <KeyboardStickyView offset={{ opened: bottomInset }}>
       <View
         className={clsx(
-          'gap-2.5 px-5',
-          isRaised ? 'border-t border-border bg-surface' : 'bg-background',
+          'gap-2.5 border-t border-border px-5',
+          isRaised ? 'bg-surface' : 'bg-background',
         )}
         style={{ paddingTop: FOOTER_PADDING, paddingBottom: bottomInset + FOOTER_PADDING }}
       >

@@ -31,7 +31,7 @@ export function SegmentedControl<Value extends string>({
           className={clsx(
             'min-h-9 flex-1 items-center justify-center rounded-full border px-1',
             value === selectedValue
-              ? 'border-border bg-surface'
+              ? 'border-controlBorder bg-surface'
               : 'border-background bg-background',
           )}
         >
