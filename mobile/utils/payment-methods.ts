@@ -17,3 +17,9 @@ export function applyDefaultPaymentMethod(
   const allMethods = isListed ? paymentMethods : [defaultMethod, ...paymentMethods];
   return allMethods.map((method) => ({ ...method, isDefault: method.id === defaultMethod.id }));
 }
+
+export function sortDefaultFirst(paymentMethods: PaymentMethod[]): PaymentMethod[] {
+  return [...paymentMethods].sort(
+    (first, second) => Number(second.isDefault) - Number(first.isDefault),
+  );
+}

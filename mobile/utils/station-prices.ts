@@ -1,4 +1,4 @@
-import type { FuelType } from '@gadeuk/contracts/fuel';
+import { FUEL_TYPES, type FuelType } from '@gadeuk/contracts/fuel';
 import { isPriceStale, type Station } from '@gadeuk/contracts/stations';
 
 type PricedStation = Pick<Station, 'prices' | 'effectivePrices' | 'updatedAt'>;
@@ -7,6 +7,13 @@ type PricedStation = Pick<Station, 'prices' | 'effectivePrices' | 'updatedAt'>;
 export function getPayablePrice(station: PricedStation, fuelType: FuelType): number | undefined {
   const pumpPrice = station.prices[fuelType];
   return pumpPrice ? (station.effectivePrices[fuelType] ?? pumpPrice) : undefined;
+}
+
+export function hasDiscountedPrice({ prices, effectivePrices }: PricedStation): boolean {
+  return FUEL_TYPES.some((fuelType) => {
+    const effectivePrice = effectivePrices[fuelType];
+    return effectivePrice !== undefined && effectivePrice !== prices[fuelType];
+  });
 }
 
 /** Cheapest first, without the stations that do not sell `fuelType`. Ties keep their order. */

@@ -67,7 +67,7 @@ export function AccountScreen(): ReactNode {
           />
           <SignOutRow />
           <ListRow
-            icon="trash-outline"
+            icon="person-remove-outline"
             title={t('auth.deletion.title')}
             onPress={() => router.navigate('/delete-account')}
           />

@@ -10,9 +10,9 @@ import { startSignIn } from '@/store/sign-in';
 const FAILURE_APPEARANCES = {
   cancelled: { tone: 'tint', icon: 'information-circle-outline' },
   timedOut: { tone: 'tint', icon: 'time-outline' },
-  providerError: { tone: 'danger', icon: 'alert-circle-outline' },
-  providerUnavailable: { tone: 'danger', icon: 'alert-circle-outline' },
-  browserUnavailable: { tone: 'danger', icon: 'alert-circle-outline' },
+  providerError: { tone: 'danger', icon: 'alert-circle' },
+  providerUnavailable: { tone: 'danger', icon: 'alert-circle' },
+  browserUnavailable: { tone: 'danger', icon: 'alert-circle' },
   serverUnreachable: { tone: 'inverse', icon: 'warning-outline' },
 } as const;
 

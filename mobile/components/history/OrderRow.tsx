@@ -6,8 +6,8 @@ import {
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { BrandBadge } from '@/components/station/BrandBadge';
+import { View } from 'react-native';
+import { RowBrandBadge } from '@/components/station/BrandBadge';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -15,9 +15,6 @@ import { ORDER_OUTCOME_APPEARANCES } from '@/constants/order-outcomes';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatLitres, formatMonthDay, formatWon } from '@/utils/format';
 import { getOrderOutcome, getOrderTime } from '@/utils/order-outcome';
-
-/** On a narrower screen, or with large text, the station's name needs the badge's space. */
-const MIN_WIDTH_FOR_BRAND_BADGE = 350;
 
 function OrderResult({ order }: { order: FuelOrder }): ReactNode {
   const { t } = useTranslation();
@@ -45,7 +42,6 @@ function OrderResult({ order }: { order: FuelOrder }): ReactNode {
 export const OrderRow = memo(function OrderRow({ order }: { order: FuelOrder }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { width, fontScale } = useWindowDimensions();
   const { id, station, litres, paymentStatus, requestedAmount } = order;
   const isActive = isActiveOrderStatus(order.status);
 
@@ -64,9 +60,9 @@ export const OrderRow = memo(function OrderRow({ order }: { order: FuelOrder }):
       }
       className="flex-row items-center gap-3 px-4 py-3.5"
     >
-      {width / fontScale >= MIN_WIDTH_FOR_BRAND_BADGE && <BrandBadge brand={station.brand} />}
+      <RowBrandBadge brand={station.brand} />
       <View className="flex-1">
-        <Text weight="semibold" numberOfLines={2}>
+        <Text weight="semibold" numberOfLines={3}>
           {station.name}
         </Text>
         <Text size="caption" color="textMuted">

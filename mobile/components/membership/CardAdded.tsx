@@ -48,12 +48,12 @@ export function CardAdded({ card }: { card: MembershipCard }): ReactNode {
             variant="secondary"
             label={t('membership.added.viewCard')}
             onPress={() => router.replace(`/card/${card.id}`)}
-            className="min-w-[42%] grow"
+            className="min-w-[48%] grow"
           />
           <Button
             label={t('common.done')}
             onPress={() => router.dismissTo('/membership')}
-            className="min-w-[42%] grow"
+            className="min-w-[48%] grow"
           />
         </View>
       </ScreenFooter>

@@ -19,7 +19,7 @@ export function UnreadSummary({ unreadCount }: { unreadCount: number }): ReactNo
       {error && (
         <Banner
           tone="danger"
-          icon="alert-circle-outline"
+          icon="alert-circle"
           title={t('notifications.inbox.markFailed')}
           message={t(getErrorMessageKey(error))}
         />

@@ -28,7 +28,12 @@ function DiscountCard({ form, quote }: { form: OrderForm; quote: Quote }): React
   return (
     <View className={clsx(CARD_CLASS_NAME, 'gap-1 px-4 py-3')}>
       <View className="flex-row items-center gap-2">
-        <Text role="heading" weight="semibold" className="flex-1">
+        <Text
+          role="heading"
+          weight="semibold"
+          color={amount > 0 ? 'text' : 'textMuted'}
+          className="flex-1"
+        >
           {t(amount > 0 ? 'order.discounts.title' : 'order.discounts.noneTitle')}
         </Text>
         {amount > 0 && (
@@ -71,16 +76,7 @@ interface DiscountSectionProps {
 export function DiscountSection({ form, station, orderQuote }: DiscountSectionProps): ReactNode {
   const { t } = useTranslation();
   const { quote, error, isAmountInvalid, isUpdating, refetch } = orderQuote;
-  if (!form.fuelType) {
-    return (
-      <Banner
-        tone="tint"
-        icon="water"
-        title={t('order.discounts.chooseFuelTitle')}
-        message={t('order.discounts.chooseFuelMessage')}
-      />
-    );
-  }
+  if (!form.fuelType) return null;
   if (error && isStationError(error)) return null;
   if (error && !isAmountInvalid)
     return <RetryBanner title={t('order.discounts.errorTitle')} onRetry={refetch} />;

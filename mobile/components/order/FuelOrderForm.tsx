@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { Banner } from '@/components/ui/Banner';
 import { FormScrollView } from '@/components/ui/Screen';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOrderPaymentMethod } from '@/hooks/useOrderPaymentMethod';
@@ -61,6 +62,14 @@ export function FuelOrderForm({
         <OrderBanners form={form} quoteError={orderQuote.error} onChangeStation={openPicker} />
         <OrderStationRow query={stationQuery} onChange={openPicker} />
         <FuelTypeChips prices={station?.prices} selectedFuelType={form.fuelType} />
+        {!form.fuelType && (
+          <Banner
+            tone="tint"
+            icon="water"
+            title={t('order.discounts.chooseFuelTitle')}
+            message={t('order.discounts.chooseFuelMessage')}
+          />
+        )}
         <AmountCard form={form} orderQuote={orderQuote} />
         <DiscountSection form={form} station={station} orderQuote={orderQuote} />
         <PaymentMethodRow paymentMethod={paymentMethod} />

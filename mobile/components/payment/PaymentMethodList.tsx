@@ -10,6 +10,7 @@ import { Note } from '@/components/ui/Note';
 import { Sheet } from '@/components/ui/Sheet';
 import { getApiError, getErrorMessageKey } from '@/store/api-error';
 import { playHaptic } from '@/utils/haptics';
+import { sortDefaultFirst } from '@/utils/payment-methods';
 import { type PaymentMethodActionResult, PaymentMethodActions } from './PaymentMethodActions';
 import { PaymentMethodIcon } from './PaymentMethodIcon';
 import { WalletIllustration } from './WalletIllustration';
@@ -21,7 +22,7 @@ function ActionErrorBanner({ action, error }: PaymentMethodActionResult): ReactN
   return (
     <Banner
       tone="danger"
-      icon="alert-circle-outline"
+      icon="alert-circle"
       title={t(`payment.manage.${action}Failed`)}
       message={t(isInUse ? 'payment.manage.inUse' : getErrorMessageKey(error))}
     />
@@ -58,7 +59,7 @@ export function PaymentMethodList({ methods }: { methods: PaymentMethod[] }): Re
       ) : (
         <>
           <CardList>
-            {methods.map((method) => (
+            {sortDefaultFirst(methods).map((method) => (
               <ListRow
                 key={method.id}
                 leading={<PaymentMethodIcon kind={method.kind} />}

@@ -32,7 +32,7 @@ export function PaymentSetupFooter({
       {state.status === 'failed' && !isKeyboardVisible && (
         <Banner
           tone={state.messageKey === 'payment.failures.cancelled' ? 'tint' : 'danger'}
-          icon="alert-circle-outline"
+          icon="alert-circle"
           title={t(`payment.${kind}.failed`)}
           message={t(state.messageKey)}
         />

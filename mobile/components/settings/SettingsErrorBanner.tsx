@@ -10,7 +10,7 @@ export function SettingsErrorBanner({ error }: { error: unknown }): ReactNode {
   return (
     <Banner
       tone="danger"
-      icon="alert-circle-outline"
+      icon="alert-circle"
       title={t('more.settingNotSaved')}
       message={t(getErrorMessageKey(error))}
     />

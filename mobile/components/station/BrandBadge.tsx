@@ -1,8 +1,10 @@
 import type { Brand } from '@gadeuk/contracts/stations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+
+const MIN_WIDTH_FOR_ROW_BADGE = 350;
 
 const BRAND_INITIALS: Record<Brand, string> = {
   sk: 'SK',
@@ -31,4 +33,10 @@ export function BrandBadge({ brand, size = 44 }: { brand: Brand; size?: number }
       </Text>
     </View>
   );
+}
+
+/** Renders nothing on a narrow screen or with large text, where the station's name needs the width. */
+export function RowBrandBadge({ brand }: { brand: Brand }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale >= MIN_WIDTH_FOR_ROW_BADGE && <BrandBadge brand={brand} />;
 }

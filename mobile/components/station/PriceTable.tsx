@@ -9,6 +9,7 @@ import { Text, type TextProps } from '@/components/ui/Text';
 import { useLanguage } from '@/hooks/useLanguage';
 import { usePriceAge } from '@/hooks/usePriceAge';
 import { formatWon } from '@/utils/format';
+import { hasDiscountedPrice } from '@/utils/station-prices';
 
 const ROW_CLASS_NAME = 'flex-row items-center gap-2 px-4';
 const EFFECTIVE_COLUMN_CLASS_NAME = 'min-w-[76px] text-right';
@@ -23,7 +24,9 @@ function PriceRow({ station, fuelType }: { station: Station; fuelType: FuelType 
   const language = useLanguage();
   const fuel = t(`common.fuelTypes.${fuelType}`);
   const pumpPrice = station.prices[fuelType];
-  const effectivePrice = station.effectivePrices[fuelType];
+  const effectivePrice = hasDiscountedPrice(station)
+    ? station.effectivePrices[fuelType]
+    : undefined;
 
   if (!pumpPrice) {
     return (
@@ -72,7 +75,7 @@ export function PriceTable({ station }: { station: Station }): ReactNode {
         <Cell aria-hidden size="caption" color="textMuted">
           {t('station.prices.pump')}
         </Cell>
-        {station.acceptsOrders && (
+        {hasDiscountedPrice(station) && (
           <Cell
             aria-hidden
             size="caption"

@@ -12,7 +12,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { usePriceAge } from '@/hooks/usePriceAge';
 import { useTheme } from '@/hooks/useTheme';
 import { formatDistance } from '@/utils/format';
-import { BrandBadge } from './BrandBadge';
+import { RowBrandBadge } from './BrandBadge';
 import { StationPrice } from './StationPrice';
 
 export interface StationReason {
@@ -70,7 +70,7 @@ export function StationCard({ station, fuelType, reason, onPress }: StationCardP
     <Touchable onPress={() => onPress()} className={CARD_CLASS_NAME}>
       {reason && <ReasonStrip {...reason} />}
       <View className="min-h-[76px] flex-row items-center gap-2.5 px-4 py-2.5">
-        <BrandBadge brand={station.brand} />
+        <RowBrandBadge brand={station.brand} />
         <View className="flex-1">
           <Text weight="semibold" numberOfLines={3}>
             {station.name}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatDistance } from '@/utils/format';
-import { BrandBadge } from './BrandBadge';
+import { RowBrandBadge } from './BrandBadge';
 
 export function StationSummaryRow({
   station,
@@ -17,7 +17,7 @@ export function StationSummaryRow({
   const { brand, name, address, distanceMeters } = station;
   return (
     <View className="flex-row items-center gap-3">
-      <BrandBadge brand={brand} />
+      <RowBrandBadge brand={brand} />
       <View accessible className="flex-1">
         <Text weight="semibold">{name}</Text>
         <Text size="caption" color="textMuted" numberOfLines={1}>

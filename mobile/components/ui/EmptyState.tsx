@@ -24,7 +24,7 @@ export function EmptyState({
   action,
 }: EmptyStateProps): ReactNode {
   return (
-    <View className="grow items-center justify-center gap-5 px-4 py-8">
+    <View className="grow items-center justify-center gap-5 px-1 py-8">
       {icon ? <IconCircle name={icon} tone={tone} diameter={104} /> : illustration}
       <View className="gap-2">
         <Text role="heading" size="title" weight="bold" className="text-center">
@@ -34,7 +34,7 @@ export function EmptyState({
           {message}
         </Text>
       </View>
-      {action && <Button size="small" {...action} />}
+      {action && <Button size="small" className="min-w-[140px]" {...action} />}
     </View>
   );
 }

@@ -9,7 +9,7 @@ export function WidgetSettingsRow(): ReactNode {
   const { data: settings } = useCachedQuery('settings');
   return (
     <ListRow
-      icon="grid-outline"
+      icon="apps-outline"
       title={t('widget.rowTitle')}
       value={settings && t(`widget.choices.${settings.widgetContent}.title`)}
       onPress={() => router.navigate('/settings/widget')}
