@@ -49,7 +49,7 @@ function buildNoReservationContent(lastOrder: FuelOrder | null, t: TFunction): W
     tone: 'inverse',
     path: '/order',
     title: t('widget.noReservation.title'),
-    label: t(lastOrder ? 'widget.noReservation.usualLabel' : 'widget.noReservation.firstLabel'),
+    label: t(lastOrder ? 'widget.noReservation.lastOrderLabel' : 'widget.noReservation.firstLabel'),
     headline: lastOrder
       ? `${lastOrder.station.name} · ${getOrderAmountLabel(lastOrder, t)}`
       : t('widget.noReservation.firstHeadline'),

@@ -188,6 +188,6 @@ describe('deletion', () => {
 
     await confirmDeletion();
 
-    expect(await screen.findByText(/A fill or payment is still in progress/)).toBeOnTheScreen();
+    expect(await screen.findByText(/A fill-up or payment is still in progress/)).toBeOnTheScreen();
   });
 });

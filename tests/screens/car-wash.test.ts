@@ -126,7 +126,7 @@ describe('offline', () => {
     // The test server's clock starts at 09:00, and the app may trail it by 2 seconds.
     Date.now = () => readRealTime() + 15 * HOUR_MS + 2_000;
 
-    expect(await screen.findByText('This voucher lapsed at midnight')).toBeOnTheScreen();
+    expect(await screen.findByText('Expired at midnight')).toBeOnTheScreen();
     expect(screen.queryByRole('img', { name: /^Barcode/ })).not.toBeOnTheScreen();
   });
 });

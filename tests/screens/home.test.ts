@@ -17,7 +17,7 @@ describe('Home', () => {
 
     await renderApp(await createTestPhone(user));
 
-    expect(await screen.findByText('You filled up here 3 of the last 3 times')).toBeOnTheScreen();
+    expect(await screen.findByText('3 of your last 3 fill-ups were here')).toBeOnTheScreen();
   });
 
   it("shows this month's savings", async () => {

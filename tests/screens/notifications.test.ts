@@ -102,6 +102,6 @@ describe('the widget setting', () => {
     await userEvent.press(benefitsOption);
 
     expect(await screen.findByText("Your change wasn't saved")).toBeOnTheScreen();
-    expect(screen.getByRole('radio', { name: /Reservation code/ })).toBeChecked();
+    expect(screen.getByRole('radio', { name: /Reservation number/ })).toBeChecked();
   });
 });

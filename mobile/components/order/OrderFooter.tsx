@@ -27,7 +27,7 @@ export function OrderFooter({ orderQuote, isFullTank, children }: OrderFooterPro
           </Text>
           <Text size="footnote" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {shownQuote
-              ? t('order.footer.hold', { amount: shownQuote.requestedAmount })
+              ? t('order.footer.authorization', { amount: shownQuote.requestedAmount })
               : t('order.footer.noQuote')}
           </Text>
         </View>

@@ -68,8 +68,8 @@ export function OrderWatcher(): ReactNode {
       isOpen={hasUnseenRefusal}
       onClose={closeSheet}
       icon="information-circle"
-      title={t('order.refusals.notPlaced.title')}
-      message={t('order.refusals.notPlaced.message')}
+      title={t('order.refusals.notCreated.title')}
+      message={t('order.refusals.notCreated.message')}
       primaryAction={{ label: t('common.done'), onPress: closeSheet }}
     />
   );

@@ -18,7 +18,7 @@ interface RefusalContent {
 }
 
 const DEFAULT_CONTENT: RefusalContent = {
-  textKey: 'notPlaced',
+  textKey: 'notCreated',
   icon: 'cloud-offline',
   isRetryable: true,
 };

@@ -33,7 +33,7 @@ function RepeatOrderSummary({ order, form, station }: RepeatOrderProps): ReactNo
     <View className="flex-row items-center gap-4">
       <View accessible className="flex-1">
         <Text size="caption" color="onInverseMuted">
-          {t(isOtherStation ? 'order.home.currentStation' : 'order.home.usual')}
+          {t(isOtherStation ? 'order.home.currentStation' : 'order.home.lastCompletedOrder')}
         </Text>
         <Text size="label" weight="semibold" color="onInverse">
           {station?.name ?? t('order.home.chooseStation')} · {fuelName}

@@ -47,7 +47,7 @@ export function EndedReservation({
         />
         <OrderDetailsCard order={order}>
           <AmountRow
-            label={t('reservation.details.hold', { amount: order.requestedAmount })}
+            label={t('reservation.details.authorization', { amount: order.requestedAmount })}
             value={t(`reservation.details.${isVoided ? 'voided' : 'voidPending'}`)}
             valueColor="success"
           />

@@ -60,7 +60,7 @@ export function ReservedContent({ order, code }: { order: FuelOrder; code: strin
       />
       <Note
         icon="shield-checkmark-outline"
-        text={t('reservation.holdNote', {
+        text={t('reservation.authorizationNote', {
           amount: order.requestedAmount,
           name: formatPaymentMethod(order.paymentMethod),
         })}

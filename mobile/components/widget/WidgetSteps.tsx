@@ -5,7 +5,7 @@ import { NumberedSteps } from '@/components/ui/NumberedSteps';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 
 const STEP_NAMES = [
-  'hold',
+  'longPress',
   Platform.OS === 'android' ? 'openAndroid' : 'openIos',
   'choose',
 ] as const;

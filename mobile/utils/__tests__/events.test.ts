@@ -31,7 +31,7 @@ it("states a coupon reward's minimum spend", () => {
 it.each([
   ['event_ended', 'It has just ended.'],
   ['joining_disabled', "It isn't taking new entries."],
-  ['reward_already_claimed', 'Your phone number has already received this reward.'],
+  ['reward_already_claimed', 'Your mobile number has already received this reward.'],
   ['unknown_reason', 'Something went wrong on our side. Please try again.'],
 ])('explains the refusal reason %s', (reason, expectedMessage) => {
   expect(getJoinErrorMessage({ code: 'event_not_joinable', reason }, t)).toBe(expectedMessage);

@@ -71,6 +71,6 @@ it('marks an event as an advertisement, with the sender, the contact and the opt
 
   expect(notification).toMatchObject({
     title: '(광고) 새해 가득 주간',
-    body: '가득의 새 이벤트가 1월 10일까지 열려요.\n가득 1588-0000 · 무료 수신거부: 더보기 > 알림',
+    body: '1월 10일까지 진행해요.\n가득 1588-0000 · 무료 수신거부: 더보기 > 알림',
   });
 });
