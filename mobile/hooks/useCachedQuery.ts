@@ -5,6 +5,7 @@ import { cardsApi } from '@/store/endpoints/cards';
 import { ordersApi } from '@/store/endpoints/orders';
 import { paymentsApi } from '@/store/endpoints/payments';
 import { settingsApi } from '@/store/endpoints/settings';
+import { supportApi } from '@/store/endpoints/support';
 import { useAppSelector } from '@/store/hooks';
 import type { CachedResponses } from '@/store/offline-cache-schema';
 import type { QueryResult } from '@/store/query-result';
@@ -17,6 +18,7 @@ const CACHED_ENDPOINTS = {
   paymentMethods: paymentsApi.endpoints.getPaymentMethods,
   cards: cardsApi.endpoints.getCards,
   washVouchers: carWashApi.endpoints.getWashVouchers,
+  supportInfo: supportApi.endpoints.getSupportInfo,
 };
 
 interface CachedEndpoint {

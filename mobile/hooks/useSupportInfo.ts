@@ -1,14 +1,14 @@
 import type { SupportInfo } from '@gadeuk/contracts/support';
 import { useEffect } from 'react';
-import { supportApi } from '@/store/endpoints/support';
 import type { QueryResult } from '@/store/query-result';
+import { useCachedQuery } from './useCachedQuery';
 import { useServerTime } from './useServerTime';
 
 export type SupportStatus = Pick<SupportInfo, 'isOpen' | 'nextChangeAt'>;
 
 /** From `nextChangeAt` on, `status` is `undefined` until the server has answered again. */
 export function useSupportInfo(): QueryResult<SupportInfo> & { status?: SupportStatus } {
-  const { data, error, refetch } = supportApi.useGetSupportInfoQuery();
+  const { data, error, refetch } = useCachedQuery('supportInfo');
   const nowMs = useServerTime().getTime();
   const isOutdated = data !== undefined && Date.parse(data.nextChangeAt) <= nowMs;
 

@@ -9,6 +9,7 @@ import { ordersApi } from './endpoints/orders';
 import { paymentsApi } from './endpoints/payments';
 import { settingsApi } from './endpoints/settings';
 import { stationsApi } from './endpoints/stations';
+import { supportApi } from './endpoints/support';
 import { offlineCacheChanged } from './offline-cache';
 import type { CachedResponses } from './offline-cache-schema';
 import type { RootState } from './root-reducer';
@@ -46,6 +47,7 @@ cacheResponses('paymentMethods', paymentsApi.endpoints.getPaymentMethods.matchFu
 cacheResponses('cards', cardsApi.endpoints.getCards.matchFulfilled);
 cacheResponses('washVouchers', carWashApi.endpoints.getWashVouchers.matchFulfilled);
 cacheResponses('nearestStation', stationsApi.endpoints.getNearestStation.matchFulfilled);
+cacheResponses('supportInfo', supportApi.endpoints.getSupportInfo.matchFulfilled);
 
 listeners.startListening({
   actionCreator: sessionEnded,

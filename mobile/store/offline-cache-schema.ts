@@ -7,6 +7,7 @@ import { paymentMethodSchema } from '@gadeuk/contracts/payments';
 import { placeSchema } from '@gadeuk/contracts/places';
 import { settingsSchema } from '@gadeuk/contracts/settings';
 import { nearbyStationSchema } from '@gadeuk/contracts/stations';
+import { supportInfoSchema } from '@gadeuk/contracts/support';
 import { z } from 'zod';
 
 const cachedResponsesSchema = z.object({
@@ -18,6 +19,7 @@ const cachedResponsesSchema = z.object({
   cards: z.array(membershipCardSchema),
   washVouchers: z.array(washVoucherSchema),
   nearestStation: nearbyStationSchema,
+  supportInfo: supportInfoSchema,
 });
 export type CachedResponses = z.infer<typeof cachedResponsesSchema>;
 

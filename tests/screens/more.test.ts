@@ -160,6 +160,17 @@ describe('support', () => {
     expect(await screen.findByText(/We're back on 9 Jan at 09:00/)).toBeOnTheScreen();
   });
 
+  it('shows the phone number offline after a launch that opened only Home', async () => {
+    const { phone } = await openAsMember('/');
+    await waitFor(() => expect(phone.secureStorage.items.has('gadeuk.v1.supportInfo')).toBe(true));
+    await closeApp();
+    phone.connectivity.setIsOnline(false);
+
+    await renderApp(phone, '/support');
+
+    expect(await screen.findByText(server.config.supportPhone)).toBeOnTheScreen();
+  });
+
   it('dials the configured phone number', async () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     await openAsMember('/support');
