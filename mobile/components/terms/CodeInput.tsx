@@ -40,7 +40,7 @@ export function CodeInput({ ref, isInvalid, disabled, onChange }: CodeInputProps
         pinCodeContainerStyle: {
           flex: 1,
           borderRadius: 14,
-          borderColor: isInvalid ? colors.danger : colors.border,
+          borderColor: isInvalid ? colors.danger : colors.controlBorder,
           backgroundColor: colors.surface,
         },
         disabledPinCodeContainerStyle: {

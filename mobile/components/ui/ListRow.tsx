@@ -105,8 +105,8 @@ export function SwitchRow({
         value={isOn}
         disabled={contentProps.disabled}
         onValueChange={onChange}
-        trackColor={{ true: colors.brandStrong, false: colors.onInverseMuted }}
-        ios_backgroundColor={colors.onInverseMuted}
+        trackColor={{ true: colors.brandStrong, false: colors.controlBorder }}
+        ios_backgroundColor={colors.controlBorder}
         thumbColor={colors.onInverse}
       />
     </View>
