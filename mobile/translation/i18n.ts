@@ -12,6 +12,7 @@ import {
 } from '@/utils/format';
 import { en } from './en';
 import { ko } from './ko';
+import { appendAccusativeParticle, appendInstrumentalParticle } from './korean-particles';
 import type { Language } from './languages';
 
 declare module 'i18next' {
@@ -39,3 +40,5 @@ formatter.add('distance', (meters: number, language) =>
 formatter.add('date', (date: string, language) => formatDate(date, language as Language));
 formatter.add('monthDay', (date: string, language) => formatMonthDay(date, language as Language));
 formatter.add('time', (time: string) => formatTime(time));
+formatter.add('accusative', appendAccusativeParticle);
+formatter.add('instrumental', appendInstrumentalParticle);

@@ -31,7 +31,7 @@ test('vouchers', async ({ page, phone, server }) => {
   await issueButton.click();
   await expect(page.getByText('Ready to use')).toBeVisible();
   await server.operator.post('/dev/clock', { advanceSeconds: 24 * 60 * 60 });
-  await expect(page.getByText('This voucher lapsed at midnight')).toBeVisible();
+  await expect(page.getByText('Expired at midnight')).toBeVisible();
   await captureState(page, 'car-wash-lapsed');
 });
 

@@ -24,7 +24,7 @@ export const auth = {
     },
     providerError: {
       title: "{{provider}} couldn't sign you in",
-      message: 'Nothing has changed. Please try again in a moment.',
+      message: 'Nothing has changed. Please try again.',
     },
     providerUnavailable: {
       title: "{{provider}} sign-in isn't available",
@@ -51,8 +51,8 @@ export const auth = {
     consentStep: 'Agree to terms',
     verificationStep: 'Verify identity',
     offlineMessage: 'Connect to the internet to continue.',
-    benefitTitle: 'Verify to get member-only discounts',
-    benefitMessage: 'Applied automatically at every fill',
+    benefitTitle: 'Verify for member-only prices',
+    benefitMessage: 'Applied for you at every fill-up',
   },
   consents: {
     onboardingHeading: 'Agree to the terms\nto get started',
@@ -128,7 +128,7 @@ export const auth = {
     message:
       'Your cards, coupons and points stay in your account. This phone forgets them until you sign in again.',
     activeOrderMessage:
-      "Your fuel order stays active, but this phone won't show it until you sign in again.",
+      "Your reservation stays active, but this phone won't show it until you sign in again.",
     confirm: 'Yes, sign out',
   },
   account: {
@@ -141,7 +141,7 @@ export const auth = {
     verify: 'Verify identity',
     optionalConsents: 'Optional consents',
     locationTitle: 'Use my location',
-    locationMessage: 'To find and recommend stations near you',
+    locationMessage: 'To find stations near you',
     marketingTitle: 'Offers and event news',
     marketingMessage: 'Never between 21:00 and 08:00',
     consentGranted: 'You agreed on {{changedAt, date}}.',
@@ -161,7 +161,7 @@ export const auth = {
       paymentMethods: { title: 'Payment methods', quantity: '{{quantity, number}}' },
     },
     cardBenefit: '{{amount, won}} of benefit left, not refunded',
-    history: 'Fill history and receipts',
+    history: 'Fill-up history and receipts',
     reservationTitle: 'Your reservation will be cancelled',
     reservationMessage: "We'll release the {{amount, won}} hold on your card.",
     retentionNote:
@@ -169,7 +169,7 @@ export const auth = {
     acknowledgement: 'I understand this is permanent',
     submit: 'Delete my account',
     orderInProgress:
-      "A fill or payment is still in progress, so your account wasn't deleted. Try again once it's settled.",
+      "A fill-up or payment is still in progress, so your account wasn't deleted. Try again once it's settled.",
     offlineMessage: 'Connect to the internet to delete your account.',
   },
 };

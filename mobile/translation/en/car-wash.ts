@@ -9,8 +9,7 @@ export const carWash = {
   },
   empty: {
     title: 'No wash coupons',
-    message:
-      'Wash coupons come with membership cards and events. They appear here as soon as you get one.',
+    message: 'You get them when you buy a membership card or join an event.',
     shortMessage: 'Events and cards bring more',
     action: 'See events',
   },
@@ -20,13 +19,13 @@ export const carWash = {
     message: 'Issue a voucher on the day, and show its barcode at the wash.',
   },
   voucher: {
-    statuses: { issued: 'Ready to use', used: 'Used', expired: 'Lapsed' },
+    statuses: { issued: 'Ready to use', used: 'Used', expired: 'Expired' },
     useBy: 'Use by {{time, time}} today',
     issuedAt: 'Issued {{time, monthDay}}, {{time, time}}',
     usedTitle: 'Enjoy your clean car',
     usedMessage: 'Used at {{time, time}} · {{stationName}}',
-    expiredTitle: 'This voucher lapsed at midnight',
-    expiredMessage: "If its coupon is still valid, it's yours to use again.",
+    expiredTitle: 'Expired at midnight',
+    expiredMessage: "A coupon that's still valid can be reused.",
   },
   nearestWashAtDistance: 'Nearest wash · {{meters, distance}}',
   nearestWashInArea: 'Nearest wash · {{areaName}}',
@@ -52,5 +51,5 @@ export const carWash = {
     cancel: 'Not now',
   },
   issueFailed: "We couldn't issue a voucher",
-  noCouponLeft: 'You have no coupon left to use.',
+  noCouponLeft: 'You have no wash coupons left.',
 };

@@ -24,14 +24,14 @@ export const common = {
   },
   connection: {
     offlineTitle: "You're offline",
-    offlineMessage: 'This updates by itself when you reconnect.',
+    offlineMessage: "We'll refresh when you reconnect.",
     unreachableTitle: "We can't reach Gadeuk",
-    unreachableMessage: "We'll keep trying in the background.",
+    unreachableMessage: "We'll keep trying.",
   },
   loadError: {
     title: "We couldn't load this",
     message: 'Please try again in a moment.',
-    offlineMessage: 'This needs an internet connection.',
+    offlineMessage: 'Check your connection.',
   },
   errors: {
     network: "We couldn't reach Gadeuk. Check your connection and try again.",

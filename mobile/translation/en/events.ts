@@ -34,7 +34,7 @@ export const events = {
   },
   join: 'Join event',
   verify: 'Verify to join',
-  fullMembersOnly: 'This reward is for full members. Verifying your phone takes a minute.',
+  fullMembersOnly: 'This reward is for full members. Verifying your identity takes a minute.',
   offline: 'Joining needs a connection.',
   joined: "You've joined this event",
   ended: 'This event has ended',
@@ -43,6 +43,6 @@ export const events = {
   refusals: {
     event_ended: 'It has just ended.',
     joining_disabled: "It isn't taking new entries.",
-    reward_already_claimed: 'Your phone number has already received this reward.',
+    reward_already_claimed: 'Your mobile number has already received this reward.',
   },
 };

@@ -1,6 +1,6 @@
 export const home = {
   savedThisMonth: 'Saved this month',
-  offlineMessage: 'Your code and cards still work. Paying needs a connection.',
+  offlineMessage: 'Your cards and reservation number still work. Paying needs a connection.',
   memberPrompt: {
     title: 'Get member prices',
     message: 'It takes one text message.',
@@ -17,11 +17,11 @@ export const home = {
     emptyMessage: 'No station takes app payment for {{fuel}} yet. The map shows all the others.',
   },
   reasons: {
-    visited: 'You filled up here {{visitCount}} of the last {{orderCount}} times',
+    visited: '{{visitCount}} of your last {{orderCount}} fill-ups were here',
     visitedLast: 'You filled up here last time',
     lowestPrice: 'Lowest price in the area',
     belowAverage: '{{savingPerLitre, won}}/L below the area average',
-    nearest: 'The closest station',
+    nearest: 'The nearest station',
     nearby: 'A short drive away',
   },
 };

@@ -41,15 +41,15 @@ export const legal = {
           clauses: [
             'You can reserve ₩5,000 to ₩300,000 of fuel, one reservation at a time. We place a hold for that amount, or ₩150,000 for a full tank.',
             'The reservation number works at the station you chose, for 30 minutes.',
-            "After the fill we charge the litres dispensed at the pump's price, less your discounts, and release the rest. We never charge more than the hold.",
+            "After the fill-up we charge the litres dispensed at the pump's price, less your discounts, and release the rest. We never charge more than the hold.",
             "If that charge fails, you can't reserve again until it is settled.",
           ],
         },
         {
           title: 'Cancellations and refunds',
           clauses: [
-            'You can cancel for free until fuelling starts. An unused reservation expires by itself. Either way we release the whole hold, which your card issuer may take a few days to show.',
-            'If you were charged by mistake, contact support. A refund returns the full charge and the discounts you used, and takes back the points that the fill earned.',
+            'You can cancel for free until fueling starts. An unused reservation expires by itself. Either way we release the whole hold, which your card company may take a few days to show.',
+            'If you were charged by mistake, contact support. A refund returns the full charge and the discounts you used, and takes back the points that the fill-up earned.',
             "Membership cards bought in the app are billed by your app store, under that store's refund rules.",
           ],
         },
@@ -57,7 +57,7 @@ export const legal = {
           title: 'Discounts, points and vouchers',
           clauses: [
             'Discounts apply in this order: membership cards, your best coupon, the points you choose to use, and the member-only discount. Together they never exceed the price.',
-            'You earn 0.5% of each charge as points. A point is worth ₩1 on a later fill and cannot be exchanged for cash.',
+            'You earn 0.5% of each charge as points. A point is worth ₩1 on a later fill-up and cannot be exchanged for cash.',
             'Cards and coupons can be used through their last valid day, Korean time. A wash voucher lasts until the end of the day it was issued. If it goes unused, you get the coupon back while that is still valid.',
           ],
         },
@@ -65,7 +65,7 @@ export const legal = {
           title: 'Dormant and deleted accounts',
           clauses: [
             'After 12 months without use, your account becomes dormant and we notify you. Sign in within 30 days to keep it. Otherwise we delete it.',
-            'You can delete your account in More › My account, unless a fill or payment is in progress. Deletion ends your points, coupons, vouchers and card benefits, and cannot be undone.',
+            'You can delete your account in More › My account, unless a fill-up or payment is in progress. Deletion ends your points, coupons, vouchers and card benefits, and cannot be undone.',
           ],
         },
         {
@@ -128,7 +128,7 @@ export const legal = {
       ],
     },
     location: {
-      title: 'Location service terms',
+      title: 'Location terms',
       summary:
         "This is optional. With it, we use your phone's location to show stations near you. Our servers don't store it.",
       sections: [

@@ -64,8 +64,8 @@ export const map = {
     clearRecent: 'Clear all',
     removeRecent: 'Remove {{name}}',
     hintTitle: 'Where are you heading?',
-    hintMessage: 'Search a neighbourhood, subway station, road or station name.',
+    hintMessage: 'Search by neighbourhood, subway stop, road or fuel station.',
     noMatchTitle: 'No place found',
-    noMatchMessage: 'Nothing matches “{{text}}”. Try a neighbourhood or a subway station nearby.',
+    noMatchMessage: 'Nothing matches “{{text}}”. Try a nearby neighbourhood or subway stop.',
   },
 };

@@ -14,7 +14,7 @@ export const membership = {
   },
   empty: {
     title: 'No cards yet',
-    awaitingMessage: 'A card appears here once the store confirms its purchase.',
+    awaitingMessage: 'Your card appears here as soon as the store confirms your purchase.',
     message:
       'A membership card takes money off every litre, automatically. Buy one, or register a card you already have.',
   },
@@ -41,7 +41,7 @@ export const membership = {
     hint: 'Applied for you when you pay in the app. At the till, show the barcode.',
     usedUp: {
       title: "You've used this card's whole benefit",
-      message: 'A new card keeps the discount going.',
+      message: 'A new card brings the discount back.',
     },
     expired: {
       title: 'This card has expired',
@@ -50,7 +50,7 @@ export const membership = {
   },
   added: {
     title: 'Your {{tier}} card is ready',
-    message: '{{amount, won}} a litre comes off your next fill-up automatically.',
+    message: 'You save {{amount, won}}/L from your next fill-up.',
     viewCard: 'View card',
   },
   buy: {
@@ -110,8 +110,7 @@ export const membership = {
   register: {
     verification: {
       title: 'Verify your identity first',
-      message:
-        "A card's benefit belongs to one person, so we check your phone number once. It takes a minute.",
+      message: "A card's benefit belongs to one person, so we verify your mobile number once.",
       action: 'Verify identity',
     },
     steps: { verify: 'Verify', details: 'Card details' },

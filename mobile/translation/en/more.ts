@@ -53,7 +53,7 @@ export const more = {
     },
     empty: {
       title: 'No points yet',
-      message: 'You earn points each time you pay for fuel with Gadeuk.',
+      message: 'Every fill-up you pay for here earns points.',
     },
   },
   support: {
@@ -82,7 +82,7 @@ export const more = {
       expiry: {
         question: 'My number expired. Was I charged?',
         answer:
-          'No. A number works for {{minuteCount}} minutes. After that the hold is released, and you keep your coupon and points. Just reserve again.',
+          'No. A number works for {{minuteCount}} minutes. After that the hold is released, and you keep your coupons and points. Just reserve again.',
       },
       discounts: {
         question: 'How are my discounts chosen?',
@@ -90,7 +90,7 @@ export const more = {
           'We apply them for you, in this order: your membership card, the coupon that saves most, your points, then the member-only discount for full members.',
       },
       finalDiscount: {
-        question: 'Why does my receipt show a different discount?',
+        question: 'Why did my discount change?',
         answer:
           "Discounts follow the litres you actually pump. If you stop early, per-litre discounts are smaller and you may miss a coupon's minimum spend. A coupon that wasn't used stays yours.",
       },

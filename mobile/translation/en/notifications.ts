@@ -11,7 +11,7 @@ export const notifications = {
     listLabel: 'Inbox',
     seeEvents: 'See events',
     emptyTitle: 'No notifications yet',
-    emptyMessage: "We'll tell you here before a coupon expires, so that no discount goes to waste.",
+    emptyMessage: "We'll remind you here before a coupon expires, so you don't miss it.",
   },
   event: {
     title: '(광고) {{title}}',
@@ -28,7 +28,7 @@ export const notifications = {
     body: 'It became dormant on {{dormantAt, date}}. Signing in restored it with everything you had.',
   },
   codeReminder: {
-    title: 'Your code expires at {{expiresAt, time}}',
+    title: 'Your reservation expires at {{expiresAt, time}}',
     body: 'Use it soon at {{stationName}}. If it expires, nothing is charged.',
   },
   dormancyReminder: {
@@ -53,7 +53,7 @@ export const notifications = {
       action: 'Settings',
     },
     reminderTitle: 'Get a reminder',
-    reminderMessage: "We'll notify you 5 minutes before this code expires.",
+    reminderMessage: "We'll notify you 5 minutes before this number expires.",
     reminderAction: 'Remind me',
   },
   settings: {
@@ -62,10 +62,10 @@ export const notifications = {
     off: 'Off',
     notAllowed: 'Not allowed',
     switchTitle: 'Show notifications',
-    switchSubtitle: 'The inbox keeps its messages either way.',
+    switchSubtitle: 'The inbox keeps them either way',
     topicsTitle: 'What we remind you of',
     topics: {
-      code: { title: 'Reservation code', subtitle: '5 minutes before it expires' },
+      code: { title: 'Reservation number', subtitle: '5 minutes before it expires' },
       coupon: { title: 'Coupons', subtitle: '3 days before they expire' },
       dormancy: { title: 'Dormant account', subtitle: '30 days before it is deleted' },
     },

@@ -12,8 +12,8 @@ export const order = {
   },
   home: {
     firstTitle: 'Pay from your seat',
-    firstMessage: 'We apply every discount. You enter one 6-digit number at the pump.',
-    usual: 'Your usual',
+    firstMessage: 'We apply every discount.\nYou enter 6 digits at the pump.',
+    lastCompletedOrder: 'Your usual',
     currentStation: "You're at this station",
     chooseStation: 'Choose your station',
     saving: 'about {{amount, won}} off',
@@ -52,15 +52,15 @@ export const order = {
       litres: 'Enter litres worth {{min, won}} to {{max, won}}.',
     },
     fullTankTitle: 'Fill it up',
-    fullTankMessage: 'We hold {{amount, won}} and charge only for what goes in.',
+    fullTankMessage: 'We hold {{amount, won}}. Pay for what you pump.',
   },
   discounts: {
-    title: 'Discounts, applied for you',
+    title: 'Discounts applied',
     noneTitle: 'No discounts on this order',
     total: '{{amount, won}} off',
     maxTotal: 'Up to {{amount, won}} off',
     chooseFuelTitle: 'Choose your fuel',
-    chooseFuelMessage: "We'll then show your price, with every discount applied.",
+    chooseFuelMessage: "Then we'll apply your discounts.",
     errorTitle: "We couldn't get your price",
     verifyPrompt: 'Full members save {{value, won}}/L here',
     verifyAction: 'Verify',
@@ -70,7 +70,7 @@ export const order = {
     unusedMessage: 'You keep these for another fill-up.',
     unusedReasons: {
       belowMinSpend: 'Needs an order of {{minSpend, won}} or more',
-      otherCouponApplied: 'One coupon per order, and we chose the best',
+      otherCouponApplied: 'We used your best coupon',
       nothingPayable: 'Nothing is left to discount',
     },
   },
@@ -87,7 +87,7 @@ export const order = {
     sheetMessage: 'You have {{pointBalance, number}} points. One point is ₩1.',
     all: 'Use all',
     allMessage: '{{pointCount, number}} now, and on every order',
-    noneMessage: 'Keep collecting until you change this',
+    noneMessage: 'Until you change this',
     some: 'Use some',
     someMessage: 'For this order only',
     decrease: 'Use fewer points',
@@ -103,7 +103,7 @@ export const order = {
   footer: {
     estimate: 'You pay about',
     maximum: 'You pay up to',
-    hold: '{{amount, won}} hold. Pay for what you pump.',
+    authorization: '{{amount, won}} hold. Pay for what you pump.',
     noQuote: 'Pay for what you pump.',
     submit: 'Reserve & pay',
     biometricPrompt: 'Confirm your fuel payment',
@@ -112,7 +112,7 @@ export const order = {
   activeOrder: { title: 'You already have a reservation', action: 'View' },
   paying: {
     sendingTitle: 'Reserving your fuel',
-    sendingMessage: "We're asking your card company for the hold.",
+    sendingMessage: "We're placing the hold on your card.",
     checkingTitle: 'Checking your payment',
     checkingMessage: "We're finding out whether it went through. You won't be charged twice.",
   },
@@ -145,13 +145,13 @@ export const order = {
     timeout: {
       title: "Your card company didn't answer",
       message:
-        'No reservation was made and nothing was charged. Any hold on your card is released by itself.',
+        'No reservation was made and nothing was charged. Any hold on your card is released automatically.',
       action: 'Try again',
     },
-    notPlaced: {
+    notCreated: {
       title: 'No reservation was made',
       message:
-        "Your payment didn't go through, and nothing was charged. Any hold on your card is released by itself.",
+        "Your payment didn't go through, and nothing was charged. Any hold on your card is released automatically.",
       action: 'Try again',
     },
     notConfirmed: {
@@ -173,7 +173,7 @@ export const order = {
     outstanding: {
       title: 'An earlier fill-up is unpaid',
       message:
-        "We couldn't charge your card for it. Nothing was charged now. Contact us to settle it and pay in the app again.",
+        "Its charge didn't go through. Settle it with support, and you can reserve again. Nothing was charged for this order.",
       action: 'Contact support',
     },
     stationUnavailable: {

@@ -8,7 +8,7 @@ export const payment = {
   offlineMessage: 'Connect to add or change a payment method.',
   empty: {
     title: 'No payment method yet',
-    message: 'Add one now, and leave your wallet in the car at every fill-up.',
+    message: "Add one now, and you won't need a card at the pump again.",
   },
   manage: {
     defaultMessage: 'Your fill-ups are paid with this unless you choose another.',
@@ -27,7 +27,7 @@ export const payment = {
   confirmation: {
     heading: 'Security',
     title: 'Confirm each payment',
-    subtitle: "With Face ID, a fingerprint or your phone's passcode",
+    subtitle: 'With your face, fingerprint or passcode',
     unavailable: 'Set a screen lock on this phone to use this',
     prompt: 'Turn off payment confirmation',
     refused: "We couldn't confirm it's you, so this stays on.",
@@ -60,7 +60,7 @@ export const payment = {
       expiry: 'Enter it as MM/YY.',
       expired: 'This card has expired.',
       passwordPrefix: 'Enter 2 digits.',
-      birthDateOrBusinessNumber: 'Enter your birth date as YYMMDD, or a 10-digit business number.',
+      birthDateOrBusinessNumber: 'Enter YYMMDD, or a 10-digit business number.',
     },
   },
   wallet: {

@@ -11,15 +11,15 @@ export const receipt = {
     fueling: { label: 'Fueling', message: 'Your receipt appears here when the pump stops.' },
     cancelled: {
       label: 'Cancelled',
-      message: 'Nothing was charged, and you kept your coupon and points.',
+      message: 'Nothing was charged, and you still have your coupons and points.',
     },
     expired: {
       label: 'Expired',
-      message: "The number wasn't used in time. Nothing was charged.",
+      message: "The reservation number wasn't used in time. Nothing was charged.",
     },
     zeroVolume: {
       label: 'No fuel pumped',
-      message: 'Nothing was charged, and you kept your coupon and points.',
+      message: 'Nothing was charged, and you still have your coupons and points.',
     },
     captureFailed: {
       label: 'Payment failed',
@@ -60,7 +60,7 @@ export const receipt = {
   details: {
     orderNumber: 'Order number',
     approvalNumber: 'Approval number',
-    supplyAmount: 'Supply value',
+    supplyAmount: 'Amount before VAT',
     vatAmount: 'VAT',
     seller: 'Seller',
     businessNumber: 'Business number',

@@ -30,14 +30,14 @@ export const reservation = {
   expiresSoon: 'Only {{countdown}} left',
   validUntil: 'Valid until {{expiresAt, time}}',
   directions: 'Directions',
-  holdNote:
+  authorizationNote:
     "{{amount, won}} is on hold on {{name}}. If you don't fill up, the hold is released and you keep your discounts.",
   offlineMessage: 'Your number still works at the pump.',
   fueling: {
     title: 'Fueling now',
-    titleAtPump: 'Fueling at pump {{pumpId}}',
-    message: "We'll show your receipt as soon as it's done",
-    note: 'You can close the app. You pay only for what goes in.',
+    titleAtPump: 'Fueling at pump\u00a0{{pumpId}}',
+    message: 'Your receipt comes right after',
+    note: 'You can close the app. You pay for what you pump.',
   },
   details: {
     station: 'Station',
@@ -45,20 +45,20 @@ export const reservation = {
     code: 'Reservation number',
     discount: 'Expected discount',
     maxDiscount: 'Discount, up to',
-    hold: '{{amount, won}} hold',
+    authorization: '{{amount, won}} hold',
     voided: 'Released',
     voidPending: 'Release requested',
   },
   unconfirmed: {
-    title: 'Your time is up',
+    title: 'Checking your reservation',
     offlineTitle: 'Connect to check',
-    message: "This number's 30 minutes are over. If you didn't fill up, the hold is released.",
+    message: "The 30 minutes are up. If you didn't fill up, the hold is released.",
   },
   ended: {
     cancelled: 'Reservation cancelled',
     expired: 'Reservation expired',
     message: 'Nothing was charged, and you still have your coupons and points.',
-    note: 'The release can take a few days to show on {{name}}.',
+    note: '{{name}} can take a few business days to show the release.',
     reserveAgain: 'Reserve again',
     goHome: 'Home',
   },
@@ -66,7 +66,7 @@ export const reservation = {
     action: 'Cancel reservation',
     keep: 'Keep reservation',
     lostTitle: 'Too late to cancel',
-    lostMessage: 'The pump had already started. You pay only for what goes in.',
+    lostMessage: 'The pump had already started. You pay for what you pump.',
     failedTitle: "We couldn't confirm the cancellation",
   },
   confirmations: {

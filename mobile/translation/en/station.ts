@@ -20,19 +20,19 @@ export const station = {
     days_other: '{{count}} days ago',
   },
   prices: {
-    caption: 'Per litre · updated {{age}}',
+    caption: 'Per litre · {{age}}',
     pump: 'Pump',
     yours: 'Your price',
     notSold: 'Not sold here',
     pumpLabel: '{{fuel}}, pump {{pumpPrice, won}}',
     effectiveLabel: '{{fuel}}, pump {{pumpPrice, won}}, your price {{effectivePrice, won}}',
     staleTitle: 'Prices last updated {{age}}',
-    staleMessage: 'The price at the pump may be different.',
+    staleMessage: 'The pump price may differ.',
   },
   memberDiscount: {
     title: '{{amount, won}}/L member-only discount',
     message: 'On top of your card and coupons',
-    lockedMessage: 'Verify your phone to get it. It takes a minute.',
+    lockedMessage: 'Verify your identity to get it.',
     unlock: 'Unlock',
   },
   noOrders: {
@@ -53,7 +53,7 @@ export const station = {
   directions: {
     action: 'Directions',
     title: 'Get directions',
-    message: 'Choose the app that guides you to {{name}}.',
+    message: 'Choose an app to guide you to {{name}}.',
     apps: { kakao: 'Kakao Map', naver: 'Naver Map', tmap: 'TMAP' },
     missingTitle: "{{app}} isn't installed",
     missingMessage: 'Install it, or choose another app.',

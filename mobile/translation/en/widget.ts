@@ -4,15 +4,15 @@ export const widget = {
   previewLabel: 'Widget preview: {{description}}',
   choiceTitle: 'What it shows',
   choices: {
-    code: { title: 'Reservation code', subtitle: 'Your code, or a shortcut to your usual fill' },
-    benefits: { title: 'Benefits', subtitle: 'Card benefit left, coupons and points' },
+    code: { title: 'Reservation number', subtitle: 'Or a shortcut to your usual fill-up' },
+    benefits: { title: 'Benefits', subtitle: 'Cards, coupons and points' },
     nearest: { title: 'Nearest station', subtitle: 'Your price, near your last location' },
   },
   privacyNote:
-    'Anyone who sees your home screen can read the code. It disappears when it expires or your fill ends.',
+    'Anyone who sees your home screen can read the number until it expires or your fill-up ends.',
   stepsTitle: 'Add it to your home screen',
   steps: {
-    hold: 'Touch and hold an empty spot on the home screen.',
+    longPress: 'Touch and hold an empty spot on the home screen.',
     openIos: 'Tap Edit, then Add Widget.',
     openAndroid: 'Tap Widgets.',
     choose: 'Find Gadeuk and add its widget.',
@@ -22,7 +22,7 @@ export const widget = {
   fueling: { headline: 'Fueling', pump: 'Pump {{pumpId}}' },
   noReservation: {
     title: 'No reservation',
-    usualLabel: 'Your usual',
+    lastOrderLabel: 'Your usual',
     firstLabel: 'No card at the pump',
     firstHeadline: 'Discounts, applied for you',
     action: 'Pay for fuel',

@@ -27,16 +27,16 @@ export const common: KoreanTranslation['common'] = {
   connection: {
     offlineTitle: '인터넷 연결이 끊겼어요',
     offlineMessage: '다시 연결되면 자동으로 불러올게요.',
-    unreachableTitle: '가득에 연결할 수 없어요',
-    unreachableMessage: '연결될 때까지 계속 시도할게요.',
+    unreachableTitle: '서버에 연결할 수 없어요',
+    unreachableMessage: '자동으로 다시 연결할게요.',
   },
   loadError: {
     title: '불러오지 못했어요',
     message: '잠시 후 다시 시도해 주세요.',
-    offlineMessage: '인터넷에 연결되어야 볼 수 있어요.',
+    offlineMessage: '인터넷 연결을 확인해 주세요.',
   },
   errors: {
-    network: '가득에 연결하지 못했어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
+    network: '서버에 연결하지 못했어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
     rateLimited: '요청이 너무 많아요. 잠시 후 다시 시도해 주세요.',
     unknown: '일시적인 문제가 생겼어요. 다시 시도해 주세요.',
   },
@@ -47,7 +47,7 @@ export const common: KoreanTranslation['common'] = {
   },
   crash: {
     title: '문제가 생겼어요',
-    message: '예약과 결제 내역은 그대로예요. 앱을 다시 시작해 주세요.',
+    message: '예약과 결제 내역은 그대로예요.\n앱을 다시 시작해 주세요.',
     action: '다시 시작하기',
   },
   benefits: {

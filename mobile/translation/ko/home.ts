@@ -5,7 +5,7 @@ export const home: KoreanTranslation['home'] = {
   offlineMessage: '예약번호와 카드는 그대로 쓸 수 있어요. 결제는 연결된 뒤에 할 수 있어요.',
   memberPrompt: {
     title: '정회원 할인 받기',
-    message: '휴대폰 인증 한 번이면 돼요.',
+    message: '본인 인증 한 번이면 돼요.',
     action: '인증하기',
   },
   stations: {

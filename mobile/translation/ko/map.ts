@@ -41,7 +41,7 @@ export const map: KoreanTranslation['map'] = {
     stationCount_other: '주유소 {{count}}곳',
     distance: '거리순',
     price: '가격순',
-    lowest: '최신 가격 중 최저가',
+    lowest: '최신 가격 기준 최저가',
   },
   filters: {
     title: '필터',
@@ -60,7 +60,7 @@ export const map: KoreanTranslation['map'] = {
     recent: '최근 검색',
     clearRecent: '전체 삭제',
     removeRecent: '{{name}} 삭제',
-    hintTitle: '어디에서 주유할까요?',
+    hintTitle: '어디서 주유할까요?',
     hintMessage: '동네, 지하철역, 도로명, 주유소 이름으로 찾아보세요. 초성만 입력해도 돼요.',
     noMatchTitle: '검색 결과가 없어요',
     noMatchMessage: '‘{{text}}’ 대신 가까운 동네나 지하철역 이름으로 찾아보세요.',

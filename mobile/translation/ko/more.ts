@@ -8,7 +8,7 @@ export const more: KoreanTranslation['more'] = {
   fuel: {
     title: '내 유종',
     unset: '선택 전',
-    note: '가격을 보거나 주문할 때 이 유종이 먼저 선택돼요.',
+    note: '가격과 주문에 기본으로 쓰는 유종이에요.',
   },
   language: '언어',
   theme: { title: '화면 테마', light: '라이트', dark: '다크' },
@@ -21,8 +21,8 @@ export const more: KoreanTranslation['more'] = {
   coupons: {
     title: '쿠폰',
     autoTitle: '고르지 않아도 돼요',
-    autoMessage: '주유할 때 할인이 가장 큰 쿠폰이 자동으로 적용돼요.',
-    units: { perLitre: '리터당 할인', percent: '할인', fixed: '할인' },
+    autoMessage: '가장 유리한 쿠폰이 자동으로 적용돼요.',
+    units: { perLitre: '할인 (리터당)', percent: '할인', fixed: '할인' },
     minSpend: '{{minSpend, won}} 이상 주유 시',
     noMinSpend: '최소 금액 없음',
     validTo: '{{validTo, date}}까지',
@@ -32,7 +32,7 @@ export const more: KoreanTranslation['more'] = {
     reservedNote: '예약에 적용된 쿠폰은 주유하지 않으면 다시 돌아와요.',
     empty: {
       title: '쓸 수 있는 쿠폰이 없어요',
-      message: '이벤트에 참여해 쿠폰을 받아 보세요. 다음 주유 때 자동으로 적용돼요.',
+      message: '이벤트에 참여해 쿠폰을 받아 보세요.\n다음 주유 때 자동으로 적용돼요.',
       action: '이벤트 보기',
     },
   },
@@ -51,7 +51,7 @@ export const more: KoreanTranslation['more'] = {
     },
     empty: {
       title: '아직 포인트 내역이 없어요',
-      message: '가득으로 주유할 때마다 포인트가 쌓여요.',
+      message: '앱으로 결제할 때마다 포인트가 쌓여요.',
     },
   },
   support: {
@@ -65,7 +65,7 @@ export const more: KoreanTranslation['more'] = {
       '{{time, monthDay}} {{time, time}}에 상담을 다시 시작해요. 이메일은 언제든 보낼 수 있어요.',
     call: '전화 상담',
     email: '이메일 문의',
-    linkFailed: '이 기기에서는 열 수 없어요. 직접 연락해 주세요: {{contact}}',
+    linkFailed: '이 휴대폰에서는 열 수 없어요. 직접 연락해 주세요: {{contact}}',
     questionsTitle: '자주 묻는 질문',
     questions: {
       authorization: {
@@ -76,7 +76,7 @@ export const more: KoreanTranslation['more'] = {
       void: {
         question: '가승인 금액은 언제 돌려받나요?',
         answer:
-          '주유가 끝나거나 예약이 취소·만료되면 바로 취소해요. 카드사에 따라 반영까지 영업일 기준 며칠이 걸릴 수 있어요. 취소된 시각은 영수증에서 볼 수 있어요.',
+          '주유가 끝나거나 예약이 취소·만료되면 바로 취소해요. 카드사에 반영되기까지 영업일 기준으로 며칠 걸릴 수 있어요. 취소된 시각은 영수증에서 볼 수 있어요.',
       },
       expiry: {
         question: '예약번호가 만료됐는데 결제되나요?',
@@ -85,8 +85,7 @@ export const more: KoreanTranslation['more'] = {
       },
       discounts: {
         question: '할인은 어떻게 적용되나요?',
-        answer:
-          '멤버십 카드, 할인이 가장 큰 쿠폰 1장, 포인트, 정회원 전용 할인 순서로 자동 적용돼요.',
+        answer: '멤버십 카드, 가장 유리한 쿠폰 1장, 포인트, 정회원 할인 순서로 자동 적용돼요.',
       },
       finalDiscount: {
         question: '영수증의 할인 금액이 예상과 달라요',

@@ -13,11 +13,11 @@ export const notifications: KoreanTranslation['notifications'] = {
     listLabel: '알림함',
     seeEvents: '이벤트 보기',
     emptyTitle: '아직 받은 알림이 없어요',
-    emptyMessage: '할인을 놓치지 않도록 쿠폰이 만료되기 전에 여기로 알려 드릴게요.',
+    emptyMessage: '할인을 놓치지 않도록\n쿠폰이 만료되기 전에 알려 드릴게요.',
   },
   event: {
     title: '(광고) {{title}}',
-    body: '가득의 새 이벤트가 {{lastDate, monthDay}}까지 열려요.',
+    body: '{{lastDate, monthDay}}까지 진행해요.',
     footer: '가득 {{supportPhone}} · 무료 수신거부: 더보기 > 알림',
   },
   couponExpiry: {
@@ -27,10 +27,10 @@ export const notifications: KoreanTranslation['notifications'] = {
   },
   dormancy: {
     title: '휴면 상태가 해제됐어요',
-    body: '{{dormantAt, date}}에 휴면 계정이 되었다가, 다시 로그인해서 혜택까지 그대로 복구됐어요.',
+    body: '{{dormantAt, date}}부터 휴면 상태였어요. 혜택은 모두 그대로 남아 있어요.',
   },
   codeReminder: {
-    title: '예약 번호가 {{expiresAt, time}}에 만료돼요',
+    title: '예약번호가 {{expiresAt, time}}에 만료돼요',
     body: '그 전에 {{stationName}}에서 사용해 주세요. 만료되면 결제되지 않아요.',
   },
   dormancyReminder: {
@@ -40,22 +40,22 @@ export const notifications: KoreanTranslation['notifications'] = {
   channels: {
     reservation: '주유 예약',
     coupons: '쿠폰',
-    events: '이벤트·혜택 (광고)',
+    events: '혜택·이벤트 (광고)',
     account: '계정',
   },
   permission: {
     requestable: {
-      title: '이 휴대폰에서 알림을 허용해 주세요',
-      message: '허용하기 전에는 알림함에서만 볼 수 있어요.',
+      title: '알림을 허용해 주세요',
+      message: '지금은 알림함에만 쌓여요.',
       action: '허용하기',
     },
     blocked: {
-      title: '휴대폰에서 알림이 꺼져 있어요',
-      message: '설정에서 가득의 알림을 켜 주세요.',
+      title: '알림이 꺼져 있어요',
+      message: '휴대폰 설정에서 켜 주세요.',
       action: '설정 열기',
     },
     reminderTitle: '만료 전에 알려 드릴까요?',
-    reminderMessage: '예약 번호가 만료되기 5분 전에 알림을 보내요.',
+    reminderMessage: '예약번호가 만료되기 5분 전에 알림을 보내요.',
     reminderAction: '알림 받기',
   },
   settings: {
@@ -64,13 +64,13 @@ export const notifications: KoreanTranslation['notifications'] = {
     off: '꺼짐',
     notAllowed: '권한 필요',
     switchTitle: '알림 받기',
-    switchSubtitle: '꺼도 알림함에서는 볼 수 있어요.',
+    switchSubtitle: '꺼도 알림함에서는 볼 수 있어요',
     topicsTitle: '이럴 때 알려 드려요',
     topics: {
-      code: { title: '예약 번호', subtitle: '만료 5분 전' },
+      code: { title: '예약번호', subtitle: '만료 5분 전' },
       coupon: { title: '쿠폰', subtitle: '만료 3일 전' },
       dormancy: { title: '휴면 계정', subtitle: '삭제 30일 전' },
     },
-    marketingDocument: '마케팅 수신 동의 내용 보기',
+    marketingDocument: '혜택·이벤트 알림 수신 동의 보기',
   },
 };

@@ -5,22 +5,23 @@ export const payment: KoreanTranslation['payment'] = {
   sheetTitle: '결제수단 선택',
   last4: '•••• {{last4}}',
   defaultBadge: '기본',
-  addMethod: '카드·간편결제 추가',
+  addMethod: '결제수단 등록하기',
   privacyNote: '카드 정보는 결제사에만 전달되고, 가득은 저장하지 않아요.',
-  offlineMessage: '인터넷에 연결되면 결제수단을 추가하거나 바꿀 수 있어요.',
+  offlineMessage: '연결되면 등록하거나 바꿀 수 있어요.',
   empty: {
     title: '등록된 결제수단이 없어요',
-    message: '한 번만 등록하면 지갑을 꺼내지 않고 주유할 수 있어요.',
+    message: '한 번만 등록하면\n지갑을 꺼내지 않고 주유할 수 있어요.',
   },
   manage: {
     defaultMessage: '따로 고르지 않으면 이 결제수단으로 결제돼요.',
-    otherMessage: '기본으로 설정하면 주유할 때마다 이 결제수단으로 결제돼요.',
+    otherMessage: '기본으로 설정하면 주유할 때 먼저 선택돼요.',
     makeDefault: '기본 결제수단으로 설정',
     makeDefaultFailed: '기본 결제수단을 바꾸지 못했어요',
     remove: '삭제',
-    removeTitle: '{{name}} 결제수단을 삭제할까요?',
+    removeTitle: '{{name, accusative}} 삭제할까요?',
     removeMessage: '영수증은 주유 내역에 그대로 남고, 언제든 다시 등록할 수 있어요.',
-    removeDefaultMessage: '{{name}} 결제수단이 기본이 돼요. 영수증은 주유 내역에 그대로 남아요.',
+    removeDefaultMessage:
+      '기본 결제수단은 {{name, instrumental}} 바뀌어요. 영수증은 주유 내역에 그대로 남아요.',
     confirmRemove: '삭제하기',
     keep: '그대로 두기',
     removeFailed: '삭제하지 못했어요',
@@ -29,7 +30,7 @@ export const payment: KoreanTranslation['payment'] = {
   confirmation: {
     heading: '보안',
     title: '결제할 때마다 본인 확인',
-    subtitle: 'Face ID, 지문 또는 휴대폰 암호로 확인해요',
+    subtitle: '얼굴, 지문 또는 휴대폰 암호로 확인해요',
     unavailable: '휴대폰에 화면 잠금을 설정하면 쓸 수 있어요',
     prompt: '결제 시 본인 확인 끄기',
     refused: '본인 확인이 되지 않아 설정을 그대로 두었어요.',
@@ -38,8 +39,8 @@ export const payment: KoreanTranslation['payment'] = {
     title: '결제수단 등록',
     kinds: { card: '신용·체크카드', wallet: '간편결제' },
     consent: {
-      title: '약관 동의가 먼저 필요해요',
-      message: '필수 약관에 동의하면 바로 등록할 수 있어요.',
+      title: '먼저 약관에 동의해 주세요',
+      message: '동의하면 바로 등록할 수 있어요.',
       action: '약관 확인하기',
     },
     discard: {
@@ -67,7 +68,7 @@ export const payment: KoreanTranslation['payment'] = {
   },
   wallet: {
     title: '쓰던 간편결제 그대로',
-    message: '간편결제 페이지에서 가득 연결을 승인해 주세요. 주유하기 전에는 결제되지 않아요.',
+    message: '간편결제 화면에서 연결을 승인해 주세요.\n주유하기 전에는 결제되지 않아요.',
     submit: '간편결제 연결하기',
     submitForOrder: '연결하고 주유하기',
     failed: '간편결제가 연결되지 않았어요',
@@ -79,6 +80,6 @@ export const payment: KoreanTranslation['payment'] = {
     card_declined: '카드사에서 등록을 거절했어요. 결제된 금액은 없어요. 다른 카드를 등록해 주세요.',
     setup_expired: '등록 시간이 지났어요. 결제된 금액은 없으니 다시 시도해 주세요.',
     gateway_unreachable: '결제사에 연결하지 못했어요. 결제된 금액은 없으니 다시 시도해 주세요.',
-    cancelled: '바뀌거나 결제된 내용은 없어요. 언제든 다시 연결할 수 있어요.',
+    cancelled: '결제된 금액은 없어요. 언제든 다시 연결할 수 있어요.',
   },
 };

@@ -3,17 +3,17 @@ import type { KoreanTranslation } from '../korean-translation';
 export const receipt: KoreanTranslation['receipt'] = {
   title: '영수증',
   share: '영수증 공유',
-  shareTitle: '가득 주유 영수증',
+  shareTitle: '[가득] 주유 영수증',
   shareFailed: '공유 화면을 열지 못했어요. 다시 시도해 주세요.',
   saved: '{{amount, won}} 아꼈어요',
   pointsEarned_other: '{{count, number}}P 적립',
   outcomes: {
-    reserved: { label: '예약 중', message: '주유를 마치면 여기에 영수증이 나와요.' },
+    reserved: { label: '예약 완료', message: '주유를 마치면 여기에 영수증이 나와요.' },
     fueling: { label: '주유 중', message: '주유가 끝나면 여기에 영수증이 나와요.' },
     cancelled: { label: '예약 취소', message: '결제된 금액은 없고, 쿠폰과 포인트도 그대로예요.' },
     expired: {
       label: '예약 만료',
-      message: '예약번호 사용 시간이 지났어요. 결제된 금액은 없어요.',
+      message: '예약 시간이 지났어요. 결제된 금액은 없어요.',
     },
     zeroVolume: {
       label: '주유량 없음',
@@ -21,19 +21,19 @@ export const receipt: KoreanTranslation['receipt'] = {
     },
     captureFailed: {
       label: '결제 실패',
-      message: '카드사에서 결제가 처리되지 않았어요. 다음 주유 전에 고객센터로 연락해 주세요.',
+      message: '카드사에서 결제가 처리되지 않았어요. 다음 주유 전에 고객센터에서 정산해 주세요.',
     },
     writtenOff: {
-      label: '청구 안 함',
-      message: '이번 주유는 청구하지 않아요. 내실 금액은 없어요.',
+      label: '청구 취소',
+      message: '이번 주유 금액은 내지 않아도 돼요.',
     },
     refundPending: {
-      label: '환불 진행 중',
+      label: '환불 중',
       message: '카드사에 환불을 요청했어요. 사용한 혜택은 먼저 돌려드렸어요.',
     },
     refunded: { label: '환불 완료', message: '결제 금액 전액과 사용한 혜택을 돌려드렸어요.' },
   },
-  contactSupport: '고객센터 문의',
+  contactSupport: '고객센터 문의하기',
   viewReservation: '예약 보기',
   ordered: '주문',
   shortfall: '가승인 초과분(미청구)',
@@ -53,7 +53,7 @@ export const receipt: KoreanTranslation['receipt'] = {
     refundPending: '환불 중',
     refunded: '환불 완료',
   },
-  voidNote: '취소·환불 내역은 카드사에 따라 반영까지 영업일 기준 며칠이 걸릴 수 있어요.',
+  voidNote: '취소나 환불이 카드사에 반영되기까지 영업일 기준으로 며칠 걸릴 수 있어요.',
   details: {
     orderNumber: '주문번호',
     approvalNumber: '승인번호',
@@ -72,7 +72,7 @@ export const receipt: KoreanTranslation['receipt'] = {
     authorization: {
       authorized: '{{amount, won}} 가승인',
       voidPending: '가승인 취소 중',
-      voided: '가승인 취소됨',
+      voided: '가승인 취소',
     },
     export: 'CSV 내보내기',
     exportLabel: '{{month}} CSV 내보내기',
@@ -80,7 +80,7 @@ export const receipt: KoreanTranslation['receipt'] = {
     pageFailed: '더 불러오지 못했어요',
     empty: {
       title: '아직 주유 내역이 없어요',
-      message: '가득으로 결제하면 영수증과 매달 아낀 금액을 모아 보여 드려요.',
+      message: '앱으로 결제하면 영수증과\n매달 아낀 금액을 모아 보여 드려요.',
       action: '주유소 찾기',
     },
   },

@@ -20,24 +20,24 @@ export const reservation: KoreanTranslation['reservation'] = {
     self: {
       first: '주유기에서 ‘앱 결제’를 눌러요',
       second: '예약번호를 입력해요',
-      third: '주유가 끝나면 영수증이 떠요',
+      third: '주유가 끝나면 영수증이 나와요',
     },
     attended: {
-      first: '가득으로 결제한다고 말해요',
-      second: '예약번호를 보여 주거나 불러 줘요',
-      third: '차에서 기다리면 영수증이 떠요',
+      first: '앱으로 결제한다고 말해요',
+      second: '직원에게 예약번호를 알려 줘요',
+      third: '차에서 기다리면 영수증이 나와요',
     },
   },
   timeLeft: '{{countdown}} 남음',
   expiresSoon: '{{countdown}} 뒤 만료돼요',
   validUntil: '{{expiresAt, time}}까지',
-  directions: '길 안내',
-  holdNote:
-    '{{name}}에 {{amount, won}}이 가승인됐어요. 주유하지 않으면 자동으로 취소되고 할인도 그대로 남아요.',
+  directions: '길안내',
+  authorizationNote:
+    '{{name}}에 {{amount, won}}이 가승인됐어요. 주유하지 않으면 자동으로 취소되고 혜택도 그대로 남아요.',
   offlineMessage: '예약번호는 그대로 쓸 수 있어요.',
   fueling: {
     title: '주유 중이에요',
-    titleAtPump: '{{pumpId}}번 주유기에서 주유 중이에요',
+    titleAtPump: '{{pumpId}}번 주유기에서 주유\u00a0중이에요',
     message: '끝나면 영수증을 바로 보여 드릴게요',
     note: '앱을 닫아도 괜찮아요. 넣은 만큼만 결제돼요.',
   },
@@ -47,13 +47,13 @@ export const reservation: KoreanTranslation['reservation'] = {
     code: '예약번호',
     discount: '예상 할인',
     maxDiscount: '최대 할인',
-    hold: '가승인 {{amount, won}}',
+    authorization: '가승인 {{amount, won}}',
     voided: '취소 완료',
-    voidPending: '취소 요청 완료',
+    voidPending: '취소 중',
   },
   unconfirmed: {
-    title: '예약 시간이 끝났어요',
-    offlineTitle: '연결해서 확인해 주세요',
+    title: '예약을 확인하고 있어요',
+    offlineTitle: '인터넷 연결이 필요해요',
     message: '예약한 지 30분이 지났어요. 주유하지 않았다면 가승인은 자동으로 취소돼요.',
   },
   ended: {
@@ -80,8 +80,8 @@ export const reservation: KoreanTranslation['reservation'] = {
     },
     changeStation: {
       title: '다른 주유소에서 넣을까요?',
-      message: '이 예약과 {{amount, won}} 가승인을 취소해요. 유종과 금액은 그대로 가져갈게요.',
-      action: '취소하고 주유소 고르기',
+      message: '이 예약과 {{amount, won}} 가승인을 취소해요. 유종과 금액은 그대로 유지돼요.',
+      action: '취소하고 주유소 선택하기',
     },
   },
 };

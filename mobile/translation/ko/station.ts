@@ -30,14 +30,14 @@ export const station: KoreanTranslation['station'] = {
     staleMessage: '현장 가격과 다를 수 있어요.',
   },
   memberDiscount: {
-    title: '정회원 전용 리터당 {{amount, won}} 할인',
+    title: '정회원 리터당 {{amount, won}} 할인',
     message: '멤버십 카드, 쿠폰과 중복 적용돼요',
-    lockedMessage: '휴대폰 인증만 하면 바로 받을 수 있어요.',
+    lockedMessage: '본인 인증 한 번이면 돼요.',
     unlock: '인증하기',
   },
   noOrders: {
     title: '앱 결제가 안 되는 주유소예요',
-    message: '현장에서 결제해 주세요. 가득 할인은 적용되지 않아요.',
+    message: '현장에서 결제해 주세요. 앱 할인은 적용되지 않아요.',
   },
   history: {
     title: '최근 30일 {{fuel}} 가격',
