@@ -45,7 +45,7 @@ export function buildEvents(context: SeedContext): SeedEvent[] {
     {
       id: 'free-wash',
       title: '반짝반짝 세차 데이',
-      body: '주유하러 온 김에 세차까지 하고 가세요.\n\n참여하면 프리미엄 세차 쿠폰 1장을 드려요. 세차 탭에서 이용권을 발급한 뒤, 세차장이 있는 주유소에서 바코드를 보여 주세요.\n\n정회원이라면 누구나 한 번 참여할 수 있어요.',
+      body: '주유하러 온 김에 세차까지 하고 가세요.\n\n참여하면 프리미엄 세차 쿠폰 1장을 드려요. 세차 탭에서 세차권을 발급한 뒤, 세차장이 있는 주유소에서 바코드를 보여 주세요.\n\n정회원이라면 누구나 한 번 참여할 수 있어요.',
       ...buildPeriod(-5, 16),
       reward: {
         type: 'washCoupon',
@@ -55,14 +55,14 @@ export function buildEvents(context: SeedContext): SeedEvent[] {
     {
       id: 'bonus-points',
       title: '정회원 감사 포인트',
-      body: '가득과 함께 달려 주셔서 고마워요.\n\n참여하면 2,000포인트를 바로 적립해 드려요. 포인트는 다음 주유부터 1포인트에 1원으로 쓸 수 있어요.\n\n정회원이라면 누구나 한 번 참여할 수 있어요.',
+      body: '가득과 함께 달려 주셔서 고마워요.\n\n참여하면 2,000P를 바로 적립해 드려요. 포인트는 다음 주유부터 1포인트에 1원으로 쓸 수 있어요.\n\n정회원이라면 누구나 한 번 참여할 수 있어요.',
       ...buildPeriod(-12, 23),
       reward: { type: 'points', amount: 2_000 },
     },
     {
       id: 'road-trip',
       title: '주말 드라이브 응원',
-      body: '떠나기 좋은 주말, 출발 전에 가득 채우세요.\n\n참여한 정회원 모두에게 1,000포인트를 드려요.',
+      body: '떠나기 좋은 주말, 출발 전에 가득 채우세요.\n\n참여한 정회원 모두에게 1,000P를 드려요.',
       ...buildPeriod(-40, -20),
       reward: { type: 'points', amount: 1_000 },
     },

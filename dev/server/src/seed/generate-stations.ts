@@ -1,14 +1,14 @@
 import { calculateDistanceMeters, type Coordinates } from '@gadeuk/contracts/coordinates';
 import type { FuelPrices } from '@gadeuk/contracts/fuel';
 import type { Brand } from '@gadeuk/contracts/stations';
-import { type Area, AREAS } from './areas';
+import { type Circle, generatePositionNear, MIN_STATION_SPACING_METERS } from './circle';
 import { FEATURED_STATIONS, PREVIEW_LOCATION } from './featured-stations';
+import { GANGNAM_AREAS, type Locality } from './gangnam-areas';
 import type { PriceChange, SeedStation } from './seed-station';
 import { SeededRandom } from './seeded-random';
+import positionsByRegion from './station-positions.generated.json' with { type: 'json' };
 
 const RANDOM_SEED = 20_270_108;
-const METERS_PER_DEGREE = { lat: 111_000, lng: 88_000 };
-const MIN_STATION_SPACING_METERS = 400;
 /** Keeps `yeoksam-self` the nearest station. */
 const MIN_PREVIEW_DISTANCE_METERS = 600;
 const MAX_POSITION_ATTEMPT_COUNT = 1_000;
@@ -40,22 +40,30 @@ const NAME_WORDS =
     ' ',
   );
 
-function generatePosition(random: SeededRandom, area: Area, stations: Coordinates[]): Coordinates {
-  const maxLatDifference = (area.radiusMeters + MIN_STATION_SPACING_METERS) / METERS_PER_DEGREE.lat;
-  const nearbyStations = stations.filter(({ lat }) => Math.abs(lat - area.lat) < maxLatDifference);
-  const generateCoordinate = (axis: keyof Coordinates): number => {
-    const offsetMeters = random.generateInteger(-area.radiusMeters, area.radiusMeters);
-    return Number((area[axis] + offsetMeters / METERS_PER_DEGREE[axis]).toFixed(5));
-  };
+const COMMON_ROADS = [
+  '중앙로',
+  '번영로',
+  '문화로',
+  '충효로',
+  '산업로',
+  '희망로',
+  '공원로',
+  '대학로',
+];
 
+function generatePosition(
+  random: SeededRandom,
+  area: Locality & Circle,
+  stations: Coordinates[],
+): Coordinates {
   for (let attemptIndex = 0; attemptIndex < MAX_POSITION_ATTEMPT_COUNT; attemptIndex += 1) {
-    const position = { lat: generateCoordinate('lat'), lng: generateCoordinate('lng') };
+    const position = generatePositionNear(random, area);
     const isWithin = (meters: number, other: Coordinates): boolean =>
       calculateDistanceMeters(position, other) < meters;
     if (
       isWithin(area.radiusMeters, area) &&
       !isWithin(MIN_PREVIEW_DISTANCE_METERS, PREVIEW_LOCATION) &&
-      !nearbyStations.some((station) => isWithin(MIN_STATION_SPACING_METERS, station))
+      !stations.some((station) => isWithin(MIN_STATION_SPACING_METERS, station))
     ) {
       return position;
     }
@@ -63,9 +71,8 @@ function generatePosition(random: SeededRandom, area: Area, stations: Coordinate
   throw new Error(`stationCount ${area.stationCount} exceeds the capacity of area ${area.name}`);
 }
 
-function generateFuelPrices(random: SeededRandom, area: Area): FuelPrices {
-  const gasoline =
-    (area.region.startsWith('서울') ? 1_660 : 1_590) + random.generateInteger(0, 120);
+function generateFuelPrices(random: SeededRandom, region: string): FuelPrices {
+  const gasoline = (region.startsWith('서울') ? 1_660 : 1_590) + random.generateInteger(0, 120);
   return {
     gasoline,
     ...(random.generateBoolean(0.35) && { premium: gasoline + random.generateInteger(230, 310) }),
@@ -93,42 +100,64 @@ function generateBusinessNumber(random: SeededRandom): string {
   ].join('-');
 }
 
-function generateStation(random: SeededRandom, area: Area, stations: SeedStation[]): SeedStation {
+function generateStation(
+  random: SeededRandom,
+  locality: Locality,
+  stationIndex: number,
+  getPosition: () => Coordinates,
+): SeedStation {
   const isLpgOnly = random.generateBoolean(0.08);
   const isSelf = !isLpgOnly && random.generateBoolean(0.6);
   const hasPosKey = random.generateBoolean(0.93);
   const brand = random.pickItem(isLpgOnly ? LPG_BRANDS : FUEL_BRANDS);
   const companyName = COMPANY_NAMES[brand];
   const namePrefix = companyName && random.generateBoolean(0.1) ? `${companyName}㈜직영 ` : '';
-  const nameWord = NAME_WORDS[stations.length % NAME_WORDS.length];
+  const nameWord = NAME_WORDS[stationIndex % NAME_WORDS.length];
   const nameSuffix = isLpgOnly ? 'LPG충전소' : `${isSelf ? '셀프' : ''}주유소`;
 
   return {
-    id: `station-${String(stations.length).padStart(4, '0')}`,
-    name: `${namePrefix}${area.name}${nameWord}${nameSuffix}`,
+    id: `station-${String(stationIndex).padStart(4, '0')}`,
+    name: `${namePrefix}${locality.name}${nameWord}${nameSuffix}`,
     brand,
-    ...generatePosition(random, area, stations),
-    address: `${area.region} ${random.pickItem(area.roads)} ${random.generateInteger(10, 599)}`,
+    ...getPosition(),
+    address: `${locality.region} ${random.pickItem(locality.roads)} ${random.generateInteger(10, 599)}`,
     businessNumber: generateBusinessNumber(random),
     isSelf,
     hasCarWash: random.generateBoolean(0.5),
     hasPosKey,
     prices: isLpgOnly
       ? { lpg: random.generateInteger(990, 1_120) }
-      : generateFuelPrices(random, area),
+      : generateFuelPrices(random, locality.region),
     priceChanges: generatePriceChanges(random),
     priceAgeMinutes: random.generateInteger(5, 600),
     memberDiscountPerLitre: hasPosKey ? random.pickItem([0, 10, 20, 20, 30, 40]) : 0,
   };
 }
 
+/** `해운대` for `부산 해운대구`. A one-syllable district, as in `서울 중구`, takes its city's name. */
+function getShortRegionName(region: string): string {
+  const names = region
+    .replace('전남광주', '광주')
+    .split(' ')
+    .map((name) => name.replace(/(?<=..)[시군구]$/, ''));
+  return names.findLast((name) => !/^[중동서남북]구$/.test(name))!;
+}
+
 /** The same fictional stations at every call. */
 export function generateStations(): SeedStation[] {
   const random = new SeededRandom(RANDOM_SEED);
   const stations = [...FEATURED_STATIONS];
-  for (const area of AREAS) {
+  for (const area of GANGNAM_AREAS) {
+    const getPosition = (): Coordinates => generatePosition(random, area, stations);
     for (let index = 0; index < area.stationCount; index += 1) {
-      stations.push(generateStation(random, area, stations));
+      stations.push(generateStation(random, area, stations.length, getPosition));
+    }
+  }
+  // Written by `npm run generate:station-positions`.
+  for (const [region, positions] of Object.entries(positionsByRegion)) {
+    const locality = { region, name: getShortRegionName(region), roads: COMMON_ROADS };
+    for (const position of positions) {
+      stations.push(generateStation(random, locality, stations.length, () => position));
     }
   }
   return stations;
