@@ -10,8 +10,13 @@ interface CouponBasis {
   payableAmount: number;
 }
 
+interface CouponSaving {
+  coupon: PricingCoupon;
+  amount: number;
+}
+
 interface CouponSelection {
-  best?: { coupon: PricingCoupon; amount: number };
+  best?: CouponSaving;
   unusedCoupons: UnusedCoupon[];
 }
 
@@ -26,21 +31,24 @@ function calculateCouponAmount({ type, value }: PricingCoupon, basis: CouponBasi
   }
 }
 
-/** Selects the coupon that saves most. Ties go to the earliest `validTo`, then to the oldest. */
+/** Ties go to the earliest `validTo`, then to the oldest. */
+function isBetterSaving(first: CouponSaving, second: CouponSaving): boolean {
+  const order =
+    second.amount - first.amount ||
+    first.coupon.validTo.localeCompare(second.coupon.validTo) ||
+    first.coupon.sequenceNumber - second.coupon.sequenceNumber;
+  return order < 0;
+}
+
+/** Selects the coupon that saves most. */
 export function selectCoupon(coupons: PricingCoupon[], basis: CouponBasis): CouponSelection {
-  const [best] = coupons
-    .filter((coupon) => coupon.minSpend <= basis.spendAmount)
-    .map((coupon) => ({
-      coupon,
-      amount: Math.min(calculateCouponAmount(coupon, basis), basis.payableAmount),
-    }))
-    .filter(({ amount }) => amount > 0)
-    .sort(
-      (first, second) =>
-        second.amount - first.amount ||
-        first.coupon.validTo.localeCompare(second.coupon.validTo) ||
-        first.coupon.sequenceNumber - second.coupon.sequenceNumber,
-    );
+  let best: CouponSaving | undefined;
+  for (const coupon of coupons) {
+    if (coupon.minSpend > basis.spendAmount) continue;
+    const amount = Math.min(calculateCouponAmount(coupon, basis), basis.payableAmount);
+    const saving = { coupon, amount };
+    if (amount > 0 && (!best || isBetterSaving(saving, best))) best = saving;
+  }
 
   const reasonIfEligible = best ? 'otherCouponApplied' : 'nothingPayable';
   const unusedCoupons = coupons

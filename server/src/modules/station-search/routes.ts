@@ -12,7 +12,7 @@ import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
 import { getPriceHistory } from '../stations/station-prices';
 import { getRecommendations } from './recommendations';
-import { getStation, listNearestStations } from './search-stations';
+import { getNearestStationsJson, getStation } from './search-stations';
 import { createStationIndexCache } from './station-index-cache';
 
 export function registerStationSearchRoutes(
@@ -33,11 +33,11 @@ export function registerStationSearchRoutes(
       querystring: stationsQuerySchema,
       response: { 200: createListSchema(nearbyStationSchema) },
     },
-    // The index holds only public fields, and validating each item costs more than the search.
-    serializerCompiler: () => JSON.stringify,
-    handler: async ({ userId, query }) => ({
-      items: await listNearestStations(dependencies, userId, query),
-    }),
+    handler: ({ userId, query }, reply) => {
+      reply.type('application/json; charset=utf-8');
+      // Fastify sends a Buffer unchanged, but the type provider allows only the schema's type.
+      return getNearestStationsJson(dependencies, userId, query) as Promise<never>;
+    },
   });
 
   api.get('/stations/:id', {

@@ -4,6 +4,9 @@ import type { Brand, Station } from '@gadeuk/contracts/stations';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 
+/** A search measures its distance to every station of each leaf that it visits. */
+const STATIONS_PER_LEAF = 16;
+
 /** The fields of a station that are the same for every user. */
 export type IndexedStation = Omit<Station, 'effectivePrices'>;
 
@@ -45,7 +48,7 @@ function matchesFilter(station: IndexedStation, filter: StationFilter): boolean 
 
 function buildStationTree(allStations: IndexedStation[], filter: StationFilter): StationTree {
   const stations = allStations.filter((station) => matchesFilter(station, filter));
-  const tree = new KDBush(stations.length);
+  const tree = new KDBush(stations.length, STATIONS_PER_LEAF);
   for (const { lng, lat } of stations) tree.add(lng, lat);
   return { filter, stations, tree: tree.finish() };
 }
@@ -56,10 +59,12 @@ function buildStationTree(allStations: IndexedStation[], filter: StationFilter):
  */
 export class StationIndex {
   private readonly stationsById = new Map<string, IndexedStation>();
+  private readonly jsonById = new Map<string, Uint8Array>();
   private readonly treesByFilter = new Map<string, StationTree>();
 
   /** Adds or updates a station. It discards only the trees that change, so a new price keeps all. */
   saveStation(station: IndexedStation): void {
+    this.jsonById.delete(station.id);
     const savedStation = this.stationsById.get(station.id);
     if (savedStation?.lat !== station.lat || savedStation.lng !== station.lng) {
       this.stationsById.set(station.id, station);
@@ -77,6 +82,16 @@ export class StationIndex {
 
   findStation(stationId: string): IndexedStation | undefined {
     return this.stationsById.get(stationId);
+  }
+
+  /** The station's fields as UTF-8 JSON, without the enclosing braces. */
+  getFieldsJson(station: IndexedStation): Uint8Array {
+    let json = this.jsonById.get(station.id);
+    if (!json) {
+      json = new TextEncoder().encode(JSON.stringify(station).slice(1, -1));
+      this.jsonById.set(station.id, json);
+    }
+    return json;
   }
 
   findNearest({ position, brands, limit, ...filter }: NearestQuery): StationMatch[] {
