@@ -1,3 +1,4 @@
+import { refuseRequest } from '@gadeuk/dev-server/fakes/fake-payment-gateway-faults';
 import { expect, it, vi } from 'vitest';
 import { createApiClient } from '../../support/api-client';
 import { createTestMembershipCard, createTestUser } from '../../support/fixtures';
@@ -65,6 +66,17 @@ it('returns 409 while a payment awaits capture', async () => {
     status: 409,
     code: 'order_in_progress',
   });
+});
+
+it('returns 409 while a failed capture is outstanding', async () => {
+  const { user, station } = await createUserAndStation(server);
+  await completeTestOrder(station, await createTestOrder(user, station));
+  server.paymentGateway.faults.failNextCall('capturePayment', refuseRequest);
+  await server.runJobs();
+
+  const response = await user.api.delete('/me');
+
+  expect(response.body).toMatchObject({ status: 409, code: 'order_in_progress' });
 });
 
 it('returns 409 while a payment is pending', async () => {

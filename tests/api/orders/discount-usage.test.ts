@@ -54,6 +54,16 @@ it("keeps a fueling order's discounts reserved after expiresAt", async () => {
   });
 });
 
+it('reserves only one use of a coupon that has two', async () => {
+  const { user, station } = await createUserAndStation(server);
+  await createTestCoupon(server, user.id, { remaining: 2 });
+  await createTestOrder(user, station);
+
+  const response = await user.api.post('/orders/quote', buildOrderRequest(station));
+
+  expect(response.body.discountLines[0]).toMatchObject({ source: 'coupon', amount: 3_030 });
+});
+
 it('consumes the final lines and adds the earned points at completion', async () => {
   const { user, station, order } = await createDiscountedOrder();
 
@@ -128,6 +138,18 @@ async function startFullTankWithTwoCoupons() {
   await startTestFueling(station, fullTankOrder);
   return { user, station, fullTankOrder };
 }
+
+it('applies a card that expired at midnight between the order and its completion', async () => {
+  const { user, station } = await createUserAndStation(server);
+  await createTestMembershipCard(server, user.id, { expiry: '2027-01-08' });
+  server.clock.setTime('2027-01-08T23:55:00+09:00');
+  const order = await createTestOrder(user, station);
+  server.clock.advanceSeconds(10 * 60);
+
+  const receipt = await completeTestOrder(station, order);
+
+  expect(receipt.discountLines[0]).toMatchObject({ source: 'membership', amount: 1_800 });
+});
 
 it('selects the best coupon again at completion', async () => {
   const { station, fullTankOrder } = await startFullTankWithTwoCoupons();

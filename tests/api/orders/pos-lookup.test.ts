@@ -101,6 +101,16 @@ it('does not count the misses of one pump against another', async () => {
   expect(response.status).toBe(200);
 });
 
+it("does not count the misses of another station's pump with the same pumpId", async () => {
+  await sendMisses((await createTestStation(server)).pos, 10);
+  const { user, station } = await createUserAndStation(server);
+  const { reservationCode } = await createTestOrder(user, station);
+
+  const response = await station.pos.post('/pos/lookup', { reservationCode, pumpId: '1' });
+
+  expect(response.status).toBe(200);
+});
+
 it('accepts lookups again after a minute', async () => {
   const { user, station } = await createUserAndStation(server);
   await sendMisses(station.pos, 10);

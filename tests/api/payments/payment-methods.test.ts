@@ -71,6 +71,16 @@ it('refuses to remove a method with a reserved order', async () => {
   expect(response.body).toMatchObject({ status: 409, code: 'payment_method_in_use' });
 });
 
+it('refuses to remove a method whose cancelled order awaits its void', async () => {
+  const { user, station, paymentMethod } = await createUserAndStation(server);
+  const order = await createTestOrder(user, station);
+  await user.api.post(`/orders/${order.id}/cancel`);
+
+  const response = await user.api.delete(`/payment-methods/${paymentMethod.id}`);
+
+  expect(response.body).toMatchObject({ status: 409, code: 'payment_method_in_use' });
+});
+
 it('refuses to remove a method whose order awaits capture', async () => {
   const { user, station, paymentMethod } = await createUserAndStation(server);
   await completeTestOrder(station, await createTestOrder(user, station));

@@ -145,6 +145,16 @@ describe('the coupon line', () => {
     expect(price.discountLines).toMatchObject([{ amount: 1_485 }]);
   });
 
+  it('applies no minSpend tolerance to a quote of 49,962 won', () => {
+    const price = calculatePrice({
+      isCompletion: false,
+      volumeMillilitres: 30_280,
+      coupons: [buildCoupon({ minSpend: 50_000 })],
+    });
+
+    expect(price.discountLines).toEqual([]);
+  });
+
   it('compares minSpend with the gross amount', () => {
     const price = calculatePrice({
       cards: [buildCard()],
