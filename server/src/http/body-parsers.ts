@@ -1,3 +1,4 @@
+import { errorCodes } from 'fastify';
 import type { Api } from './api';
 
 export function registerBodyParsers(api: Api): void {
@@ -9,6 +10,15 @@ export function registerBodyParsers(api: Api): void {
     (request, body, done) => {
       if (body === '') done(null, undefined);
       else void parseJson(request, body, done);
+    },
+  );
+  // Others declare one of these types on a POST without a body.
+  api.addContentTypeParser<string>(
+    ['application/x-www-form-urlencoded', 'text/plain'],
+    { parseAs: 'string' },
+    (_request, body, done) => {
+      if (body === '') done(null, undefined);
+      else done(new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE());
     },
   );
   api.addContentTypeParser(

@@ -27,3 +27,17 @@ it.each(['/operator/stations?q=&cursor=', '/operator/payments?phone=&last4=&date
     expect(response.body.items).toHaveLength(1);
   },
 );
+
+it.each(['application/json', 'application/x-www-form-urlencoded', 'text/plain;charset=UTF-8'])(
+  'accepts an empty body that is declared as %s',
+  async (contentType) => {
+    const { user, station } = await createUserAndStation(server);
+    const order = await createTestOrder(user, station);
+
+    const response = await station.pos.post(`/orders/${order.id}/fueling`, undefined, {
+      'content-type': contentType,
+    });
+
+    expect(response.status).toBe(200);
+  },
+);

@@ -59,8 +59,11 @@ it('returns 413 for a body over 1 MiB', async () => {
   expect(response.json()).toMatchObject({ status: 413, code: 'payload_too_large' });
 });
 
-it('returns 415 for an XML body', async () => {
-  const response = await postRawBody('application/xml', '<name/>');
+it.each([
+  ['application/xml', '<name/>'],
+  ['application/x-www-form-urlencoded', 'name=ci'],
+])('returns 415 for an %s body', async (contentType, body) => {
+  const response = await postRawBody(contentType, body);
 
   expect(response.json()).toMatchObject({ status: 415, code: 'unsupported_media_type' });
 });
