@@ -63,7 +63,7 @@ export async function linkCard(
     .set({ userId, linkedAt: now, pendingWashCouponCount: 0 })
     .where('id', '=', card.id)
     .execute();
-  const washCouponTerms = { title: `${card.tier} 카드 세차권`, validTo: card.expiry };
+  const washCouponTerms = { title: `${card.tier} 카드 무료 세차`, validTo: card.expiry };
   for (let index = 0; index < card.pendingWashCouponCount; index += 1) {
     await grantWashCoupon(transaction, userId, washCouponTerms, now);
   }
