@@ -41,7 +41,7 @@ export function createCatalogCache<Value>(
       // The revision is read first, so the value is never older than the revision stored with it.
       const revision = await readRevision();
       if (entry?.revision === revision) return entry.value;
-      // Releases the old value, so that memory never holds two.
+      // Releases the old value, so that two are never in memory.
       entry = undefined;
       entry = { revision, value: await buildValue() };
       return entry.value;

@@ -61,7 +61,7 @@ export class PreparedStatementPool implements PostgresPool {
   }
 
   private getName(text: string, parameterCount: number): string | undefined {
-    // Text without parameters can hold several statements, which cannot be prepared.
+    // Text without parameters can contain several statements, which cannot be prepared.
     if (parameterCount === 0 || parameterCount > MAX_PARAMETER_COUNT) return undefined;
     let name = this.namesByText.get(text);
     if (!name && this.namesByText.size < MAX_STATEMENT_COUNT) {

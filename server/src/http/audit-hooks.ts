@@ -10,7 +10,7 @@ declare module 'fastify' {
   }
 }
 
-/** A body that no schema validated can hold anything, and the handler does not read it. */
+/** A body that no schema validated can contain anything, and the handler does not read it. */
 function getAcceptedBody({ routeOptions, body }: FastifyRequest): unknown {
   return routeOptions.schema?.body ? body : undefined;
 }
@@ -49,7 +49,7 @@ export function registerAuditHooks(api: Api, { database, clock }: Dependencies):
         body: isJson ? { ...JSON.parse(String(payload)) } : {},
       });
     } catch (error) {
-      // The change is committed, and its response can hold a key that is shown only once.
+      // The change is committed, and its response can contain a key that is shown only once.
       request.log.error({ err: error }, 'Could not store the outcome of an audit entry');
     }
   }

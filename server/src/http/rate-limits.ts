@@ -19,7 +19,7 @@ async function enforceRateLimit(countRequest: RateLimiter, request: FastifyReque
 
 /**
  * A mobile carrier puts many phones behind one address, so the address limit is high, and a lower
- * limit applies to each user. The modules count guesses of codes and PINs in the database.
+ * limit applies to each user. The modules count invalid codes and PINs in the database.
  */
 export async function registerRateLimits(api: Api, { config }: Dependencies): Promise<void> {
   await api.register(rateLimit, { global: false });

@@ -1,6 +1,6 @@
 import type { Api } from './api';
 
-/** The headers for responses that hold private data and that no browser should render or frame. */
+/** The headers for responses with private data that no browser should render or frame. */
 export const SECURITY_HEADERS = {
   'cache-control': 'no-store',
   'content-security-policy': "default-src 'none'; frame-ancestors 'none'",

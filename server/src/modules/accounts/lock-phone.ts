@@ -1,9 +1,7 @@
-import { sql } from 'kysely';
+import { acquireAdvisoryLock } from '../../database/advisory-lock';
 import type { Transaction } from '../../database/connection';
 
 /** Serializes the transactions of different users on one phone number. Call it after `lockUser`. */
 export async function lockPhone(transaction: Transaction, phone: string): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${`phone:${phone}`}, 0))`.execute(
-    transaction,
-  );
+  await acquireAdvisoryLock(transaction, `phone:${phone}`);
 }

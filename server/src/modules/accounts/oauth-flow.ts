@@ -10,6 +10,7 @@ import type { ServerConfig } from '../../config';
 import type { Dependencies } from '../../dependencies';
 import { createValidationError, ProblemError } from '../../http/problem-error';
 import { generateToken, hashToken } from '../../utils/secrets';
+import { assertAllowedRedirectUri } from './redirect-uris';
 import { signIn } from './sessions';
 
 const STATE_LIFETIME_MINUTES = 10;
@@ -41,9 +42,7 @@ export async function startAuthorization(
   provider: Provider,
   { redirectUri, state: appState, codeChallenge }: AuthorizeQuery,
 ): Promise<string> {
-  if (!config.redirectUris.includes(redirectUri)) {
-    throw createValidationError('redirectUri', 'is not on the allowlist');
-  }
+  assertAllowedRedirectUri(config, redirectUri);
   const oauthProvider = oauthProviders[provider];
   if (!oauthProvider) return buildAppUrl(redirectUri, appState, { error: 'provider_unavailable' });
 

@@ -1,10 +1,11 @@
-import { sql } from 'kysely';
+import { milliseconds, subMilliseconds } from 'date-fns';
+import { acquireAdvisoryLock } from '../../database/advisory-lock';
 import type { Transaction } from '../../database/connection';
 import { ProblemError } from '../../http/problem-error';
 import type { ScheduledJob } from '../../jobs/queue';
 
 const MAX_FAILURE_COUNT = 5;
-const FAILURE_WINDOW_MS = 60 * 60 * 1000;
+const FAILURE_WINDOW_MS = milliseconds({ hours: 1 });
 
 interface RegistrationAttempt {
   userId: string;
@@ -36,7 +37,7 @@ export async function enforceRegistrationLimit(
   { userId, numberHash }: RegistrationAttempt,
   now: Date,
 ): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${numberHash}, 0))`.execute(transaction);
+  await acquireAdvisoryLock(transaction, `card-number:${numberHash}`);
   const lockoutMs = Math.max(
     await getRemainingLockoutMs(transaction, { userId }, now),
     await getRemainingLockoutMs(transaction, { numberHash }, now),
@@ -67,7 +68,7 @@ export const deleteOldRegistrationFailuresJob: ScheduledJob = {
   async run({ database, clock }) {
     await database
       .deleteFrom('cardRegistrationFailures')
-      .where('failedAt', '<=', new Date(clock.getTime().getTime() - FAILURE_WINDOW_MS))
+      .where('failedAt', '<=', subMilliseconds(clock.getTime(), FAILURE_WINDOW_MS))
       .execute();
   },
 };

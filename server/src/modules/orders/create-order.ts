@@ -2,6 +2,7 @@ import {
   type FuelOrder,
   type OrderRequest,
   type Quote,
+  RESERVATION_CODE_LENGTH,
   RESERVATION_DURATION_MS,
 } from '@gadeuk/contracts/orders';
 import { addMilliseconds } from 'date-fns';
@@ -26,10 +27,9 @@ import {
   readOrderPreconditions,
   resolveEarlierOrders,
 } from './order-preconditions';
-import { type OrderRow, serializeOrder } from './order-rows';
+import type { OrderRow } from './order-rows';
 import { calculateQuote, findQuoteProblem, getOrderTerms, type OrderTerms } from './quote';
-
-const RESERVATION_CODE_LENGTH = 6;
+import { serializeOrder } from './serialize-order';
 
 interface OrderInput {
   userId: string;
@@ -37,7 +37,7 @@ interface OrderInput {
   idempotencyKey?: IdempotencyKey;
 }
 
-/** What the transaction before the gateway call hands to the transaction after it. */
+/** What the transaction before the gateway call passes to the transaction after it. */
 interface PendingOrder {
   request: OrderRequest;
   terms: OrderTerms;
@@ -83,7 +83,7 @@ async function beginOrder(
   return { request, terms, paymentId, paymentMethod, hasDefaultFuelType };
 }
 
-/** Draws codes until one is unique among the station's active orders. */
+/** Generates codes until one is unique among the station's active orders. */
 async function insertOrder(
   transaction: Transaction,
   pendingOrder: PendingOrder,

@@ -6,12 +6,12 @@ import type { ScheduledJob } from '../../jobs/queue';
 import { lockUser } from '../accounts/users';
 import { requestVoids } from '../payments/gateway-requests';
 import { getOrder } from './get-order';
-import { serializeOrder } from './order-rows';
 import {
   buildOrderTransition,
   createOrderStatusError,
   type OrderUpdateQuery,
 } from './order-status';
+import { serializeOrder } from './serialize-order';
 
 const EXPIRY_BATCH_SIZE = 500;
 

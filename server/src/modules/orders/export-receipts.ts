@@ -2,8 +2,9 @@ import { type OrderExportQuery, splitVat, sumDiscountLines } from '@gadeuk/contr
 import { getSeoulDate, getSeoulTimeOfDay } from '@gadeuk/contracts/seoul-time';
 import type { Dependencies } from '../../dependencies';
 import { type CsvRow, formatCsv } from '../../utils/csv';
-import { type OrderDetailRow, selectOrderDetails, serializeOrder } from './order-rows';
+import { type OrderDetailRow, selectOrderDetails } from './order-rows';
 import { getStartOfSeoulMonth, shiftMonth } from './seoul-months';
+import { serializeOrder } from './serialize-order';
 
 const COLUMN_TITLES = [
   { ko: '주유일', en: 'Date' },

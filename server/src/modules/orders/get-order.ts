@@ -3,7 +3,8 @@ import { createBatchedLookup } from '../../database/batched-lookup';
 import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { createNotFoundError } from '../../http/problem-error';
-import { formatOrderNumber, type OrderDetailRow, selectOrderDetails } from './order-rows';
+import { type OrderDetailRow, selectOrderDetails } from './order-rows';
+import { formatOrderNumber } from './serialize-order';
 
 /** With `userId` or `stationId`, the order of another user or station is not found. */
 export async function getOrder(

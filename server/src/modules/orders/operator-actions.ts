@@ -8,8 +8,9 @@ import { lockUserIncludingDeleted, type UserRow } from '../accounts/users';
 import { restoreDiscounts } from '../benefits/discount-usage';
 import { requestCapture, requestRefund, writeOffPayment } from '../payments/gateway-requests';
 import { getOrder, getOrderByIdOrNumber } from './get-order';
-import { type OrderDetailRow, serializeOrder } from './order-rows';
+import type { OrderDetailRow } from './order-rows';
 import { createOrderStatusError } from './order-status';
+import { serializeOrder } from './serialize-order';
 
 /** An order that was read while `transaction` held the lock of its user. */
 interface LockedOrder {

@@ -16,8 +16,8 @@ import { setCsvHeaders } from '../../utils/csv';
 import { completeOrder } from './complete-order';
 import { getOrderByIdOrNumber } from './get-order';
 import { refundOrder, retryCapture, runOrderAction, writeOffOrder } from './operator-actions';
-import { serializeOrder } from './order-rows';
 import { getReconciliation } from './reconciliation';
+import { serializeOrder } from './serialize-order';
 import { formatSettlementCsv, listSettlements } from './settlements';
 
 const ORDER_ACTION_SCHEMA = {

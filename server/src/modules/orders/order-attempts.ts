@@ -1,4 +1,4 @@
-// A payment row holds the Idempotency-Key of its POST /orders, and the response is derived from the
+// A payment row has the Idempotency-Key of its POST /orders, and the response is derived from the
 // row. No stored response can be missing after a crash, or disagree with the payment.
 import type { FuelOrder, OrderAttempt } from '@gadeuk/contracts/orders';
 import type { Selectable } from 'kysely';
@@ -13,7 +13,7 @@ import {
 } from '../payments/authorization';
 import { abandonPayments } from '../payments/gateway-requests';
 import { getOrder } from './get-order';
-import { serializeOrder } from './order-rows';
+import { serializeOrder } from './serialize-order';
 
 interface Attempt {
   payment: Selectable<Payments>;

@@ -6,9 +6,11 @@ import {
 } from '@gadeuk/contracts/orders';
 import type { List } from '@gadeuk/contracts/primitives';
 import type { Dependencies } from '../../dependencies';
-import { selectOrderDetails, serializeOrder } from './order-rows';
+import { buildPage } from '../../utils/build-page';
+import { selectOrderDetails } from './order-rows';
 import { buildCurrentStatusExpression } from './order-status';
 import { getSeoulMonth, getStartOfSeoulMonth, shiftMonth } from './seoul-months';
+import { serializeOrder } from './serialize-order';
 
 const DEFAULT_PAGE_SIZE = 20;
 const SUMMARY_MONTH_COUNT = 6;
@@ -27,10 +29,11 @@ export async function listOrders(
     .limit(limit + 1)
     .execute();
 
-  return {
-    items: rows.slice(0, limit).map(serializeOrder),
-    nextCursor: rows.length > limit ? String(rows[limit - 1]!.sequenceNumber) : undefined,
-  };
+  return buildPage(rows, {
+    pageSize: limit,
+    getCursor: (row) => row.sequenceNumber,
+    serializeRow: serializeOrder,
+  });
 }
 
 async function getMonthlyTotals(

@@ -20,8 +20,8 @@ import { exportReceipts } from './export-receipts';
 import { pollOrder } from './get-order';
 import { getOrderAttempt } from './order-attempts';
 import { getOrderSummary, listOrders } from './order-history';
-import { serializeOrder } from './order-rows';
 import { quoteOrder } from './quote';
+import { serializeOrder } from './serialize-order';
 
 export function registerOrderRoutes(api: Api, dependencies: Dependencies): void {
   api.post('/orders/quote', {

@@ -1,11 +1,12 @@
 import type { PosLookupRequest, PumpPreset } from '@gadeuk/contracts/pos';
 import { differenceInSeconds, subMinutes } from 'date-fns';
 import { sql } from 'kysely';
+import { acquireAdvisoryLock } from '../../database/advisory-lock';
 import type { Transaction } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { ProblemError } from '../../http/problem-error';
-import { serializePumpPreset } from './order-rows';
 import { buildCurrentStatusExpression } from './order-status';
+import { serializePumpPreset } from './serialize-order';
 
 const MAX_MISSES_PER_MINUTE = 10;
 
@@ -14,15 +15,13 @@ interface Pump {
   pumpId: string;
 }
 
-/** The lock lasts until the transaction ends, so concurrent guesses are counted one by one. */
+/** The lock lasts until the transaction ends, so concurrent lookups are counted one by one. */
 async function assertBelowMissLimit(
   transaction: Transaction,
   { stationId, pumpId }: Pump,
   now: Date,
 ): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtext('pos-lookup'), hashtext(${stationId}))`.execute(
-    transaction,
-  );
+  await acquireAdvisoryLock(transaction, `pos-lookup:${stationId}`);
   const windowStart = subMinutes(now, 1);
   const misses = await transaction
     .selectFrom('posLookupMisses')

@@ -9,8 +9,8 @@ import { uuidParamsSchema } from '@gadeuk/contracts/primitives';
 import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
 import { completeOrder } from './complete-order';
-import { serializePosReceipt } from './order-rows';
 import { lookUpReservation } from './pos-lookup';
+import { serializePosReceipt } from './serialize-order';
 import { startFueling } from './start-fueling';
 
 export function registerPosOrderRoutes(api: Api, dependencies: Dependencies): void {

@@ -2,8 +2,8 @@ import type { FuelingRequest, PumpPreset } from '@gadeuk/contracts/pos';
 import type { Dependencies } from '../../dependencies';
 import { ProblemError } from '../../http/problem-error';
 import { getOrder } from './get-order';
-import { serializePumpPreset } from './order-rows';
 import { buildOrderTransition, createOrderStatusError } from './order-status';
+import { serializePumpPreset } from './serialize-order';
 
 /** One conditional update, so that of two pumps with one code exactly one starts. */
 export async function startFueling(

@@ -4,7 +4,7 @@ import { abandonPayments } from './gateway-requests';
 
 const BATCH_SIZE = 500;
 
-/** Voids what a process left behind when it was killed during an authorization. */
+/** Voids the pending payments of a process that was killed during an authorization. */
 export const abandonStalePaymentsJob: ScheduledJob = {
   name: 'abandonStalePayments',
   schedule: '* * * * *',

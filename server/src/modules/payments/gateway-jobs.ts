@@ -6,7 +6,7 @@ import { type OperationResult, UNKNOWN_REFERENCE } from './payment-gateway';
 import { buildPaymentTransition, type PaymentUpdateQuery } from './payment-status';
 
 const CAPTURE_RETRY_PERIOD_MS = milliseconds({ days: 3 });
-/** An authorization that timed out may still be on its way to the gateway for this long. */
+/** An authorization that timed out may still be in transit to the gateway for this long. */
 const UNKNOWN_REFERENCE_RETRY_PERIOD_MS = milliseconds({ hours: 1 });
 /** About 30 days of backoff. */
 const MAX_ATTEMPT_COUNT = 130;

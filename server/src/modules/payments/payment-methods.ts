@@ -103,7 +103,7 @@ async function assertNotInUse(
   }
 }
 
-/** Receipts keep the label and last4. The token lives on only in the job that revokes it. */
+/** Receipts keep the label and last4. The token remains only in the job that revokes it. */
 async function revokePaymentMethod(transaction: Transaction, id: string, now: Date): Promise<void> {
   const { token } = await transaction
     .selectFrom('paymentMethods')

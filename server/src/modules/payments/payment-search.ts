@@ -9,6 +9,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { createNotFoundError } from '../../http/problem-error';
+import { buildPage } from '../../utils/build-page';
 import { requireGatewayResponse } from './gateway-availability';
 
 const PAGE_SIZE = 100;
@@ -51,14 +52,15 @@ export async function searchPayments(
     .limit(PAGE_SIZE + 1)
     .execute();
 
-  return {
-    items: rows.slice(0, PAGE_SIZE).map((row) => ({
+  return buildPage(rows, {
+    pageSize: PAGE_SIZE,
+    getCursor: (row) => row.id,
+    serializeRow: (row) => ({
       ...row,
       createdAt: row.createdAt.toISOString(),
       settledAt: row.settledAt?.toISOString() ?? null,
-    })),
-    nextCursor: rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1]!.id : undefined,
-  };
+    }),
+  });
 }
 
 export async function getPaymentDetail(

@@ -1,4 +1,4 @@
-// The gateway holds a setup's state. Its reference becomes the ID of the payment method.
+// The gateway stores a setup's state. Its reference becomes the ID of the payment method.
 import { randomUUID } from 'node:crypto';
 import type {
   PaymentMethod,
@@ -7,7 +7,8 @@ import type {
   PaymentSetupRequest,
 } from '@gadeuk/contracts/payments';
 import type { Dependencies } from '../../dependencies';
-import { createNotFoundError, createValidationError, ProblemError } from '../../http/problem-error';
+import { createNotFoundError, ProblemError } from '../../http/problem-error';
+import { assertAllowedRedirectUri } from '../accounts/redirect-uris';
 import { assertRequiredConsents, getUser } from '../accounts/users';
 import { requireGatewayResponse } from './gateway-availability';
 import { addPaymentMethod } from './payment-methods';
@@ -15,11 +16,9 @@ import { addPaymentMethod } from './payment-methods';
 export async function createPaymentSetup(
   { database, config, logger, paymentGateway }: Dependencies,
   userId: string,
-  { kind, redirectUri = config.redirectUris[0] }: PaymentSetupRequest,
+  { kind, redirectUri = config.redirectUris[0] ?? '' }: PaymentSetupRequest,
 ): Promise<PaymentSetup> {
-  if (!redirectUri || !config.redirectUris.includes(redirectUri)) {
-    throw createValidationError('redirectUri', 'is not on the allowlist');
-  }
+  assertAllowedRedirectUri(config, redirectUri);
   assertRequiredConsents(await getUser(database, userId));
 
   const id = randomUUID();

@@ -6,8 +6,8 @@ import { sql } from 'kysely';
 import type { Database, Transaction } from '../../database/connection';
 import { runTransaction } from '../../database/dry-run';
 import { readSpreadsheet, type SpreadsheetRow } from '../../spreadsheet/read-spreadsheet';
+import { appendToGroup } from '../../utils/append-to-group';
 import { collectBatches } from '../../utils/iterate-batches';
-import { appendToGroup } from './append-to-group';
 import { SAME_PLACE_DISTANCE_METERS } from './merge-sources';
 import { parsePlaceRow, PLACE_FILE_LAYOUT, type PlaceRow } from './parse-place-row';
 

@@ -2,7 +2,7 @@ import { calculateDistanceMeters } from '@gadeuk/contracts/coordinates';
 import type { Place } from '@gadeuk/contracts/places';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
-import { appendToGroup } from './append-to-group';
+import { appendToGroup } from '../../utils/append-to-group';
 import { GAZETTEER_PLACES } from './gazetteer';
 import { getBaseProminence, getGazetteerProminence, type PlaceEntry } from './place-entry';
 import { listRegionNames } from './regions';

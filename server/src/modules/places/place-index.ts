@@ -1,5 +1,5 @@
 import type { Place } from '@gadeuk/contracts/places';
-import { appendToGroup } from './append-to-group';
+import { appendToGroup } from '../../utils/append-to-group';
 import { KeyIndex } from './key-index';
 import { mergeSources } from './merge-sources';
 import { type PlaceEntry, WELL_KNOWN_PROMINENCE } from './place-entry';

@@ -55,7 +55,7 @@ function buildStationTree(allStations: IndexedStation[], filter: StationFilter):
 
 /**
  * Each filter gets its own k-d tree at its first use, because a predicate on one shared tree visits
- * every station when few match. A tree holds one brand or all, which bounds the number of trees.
+ * every station when few match. A tree has one brand or all, which bounds the number of trees.
  */
 export class StationIndex {
   private readonly stationsById = new Map<string, IndexedStation>();

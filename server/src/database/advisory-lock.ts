@@ -1,0 +1,7 @@
+import { sql } from 'kysely';
+import type { Transaction } from './connection';
+
+/** Serializes the transactions that pass the same `key`. The lock ends with the transaction. */
+export async function acquireAdvisoryLock(transaction: Transaction, key: string): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(transaction);
+}
