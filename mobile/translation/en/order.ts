@@ -177,7 +177,7 @@ export const order = {
       action: 'Contact support',
     },
     stationUnavailable: {
-      title: "This station can't take your order",
+      title: "You can't reserve here",
       message: 'It has just stopped app payment for this fuel. Nothing was charged.',
       action: 'Choose another station',
     },

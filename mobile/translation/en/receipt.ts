@@ -28,7 +28,7 @@ export const receipt = {
     },
     writtenOff: { label: 'Not charged', message: 'We waived this charge. You owe nothing.' },
     refundPending: {
-      label: 'Refund on its way',
+      label: 'Refund pending',
       message: "We've asked your card company to return it. Your discounts are back already.",
     },
     refunded: {

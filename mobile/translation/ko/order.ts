@@ -115,7 +115,7 @@ export const order: KoreanTranslation['order'] = {
     sendingTitle: '주유를 예약하고 있어요',
     sendingMessage: '카드사에 가승인을 요청하는 중이에요.',
     checkingTitle: '결제 결과를 확인하고 있어요',
-    checkingMessage: '확인되는 대로 알려 드릴게요. 두 번 결제되지 않으니 안심하세요.',
+    checkingMessage: '확인되는 대로 알려 드릴게요.\n두 번 결제되지 않으니 안심하세요.',
   },
   warnings: {
     fuelTitle: '{{defaultFuel}}가 아닌 {{fuel}}가 맞나요?',
@@ -137,7 +137,7 @@ export const order: KoreanTranslation['order'] = {
     message:
       '카드사가 {{amount, won}} 가승인을 거절했어요. 결제된 금액은 없고, 쿠폰과 포인트도 그대로예요.',
     providerMessage:
-      '카드사 안내: “{{providerMessage}}” 결제된 금액은 없고, 쿠폰과 포인트도 그대로예요.',
+      '카드사 안내: “{{providerMessage}}”\n결제된 금액은 없고, 쿠폰과 포인트도 그대로예요.',
     payWith: '{{name, instrumental}} 결제하기',
     addMethod: '다른 결제수단 등록하기',
     changeAmount: '금액 바꾸기',
@@ -176,7 +176,7 @@ export const order: KoreanTranslation['order'] = {
     },
     stationUnavailable: {
       title: '예약할 수 없는 주유소예요',
-      message: '방금 이 유종의 앱 결제가 중단됐어요. 결제된 금액은 없어요.',
+      message: '방금 이 유종의 앱 결제가 중단됐어요.\n결제된 금액은 없어요.',
       action: '다른 주유소 선택하기',
     },
     paymentMethodMissing: {

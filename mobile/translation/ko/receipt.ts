@@ -29,7 +29,7 @@ export const receipt: KoreanTranslation['receipt'] = {
     },
     refundPending: {
       label: '환불 중',
-      message: '카드사에 환불을 요청했어요. 사용한 혜택은 먼저 돌려드렸어요.',
+      message: '카드사에 환불을 요청했어요.\n사용한 혜택은 먼저 돌려드렸어요.',
     },
     refunded: { label: '환불 완료', message: '결제 금액 전액과 사용한 혜택을 돌려드렸어요.' },
   },
