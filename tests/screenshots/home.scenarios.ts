@@ -24,6 +24,13 @@ test('Home of a basic member without the location consent', async ({ page, phone
   await captureState(page, 'home-first-visit');
 });
 
+test('Home without events', async ({ page, phone, server }) => {
+  await page.route(`${server.url}/events`, (route) => route.fulfill({ json: { items: [] } }));
+  await phone.openApp('/', { user: await server.signInUser('full') });
+  await expect(page.getByText('Nearest stations')).toBeVisible();
+  await captureState(page, 'home-no-events');
+});
+
 test('Home while loading and offline', async ({ page, phone, server }) => {
   await page.route(/\/(recommendations|benefits|events|orders\/summary)\b/, () => {});
   await phone.openApp('/', { user: await server.signInUser('regular') });

@@ -45,17 +45,21 @@ test('More of a basic member', async ({ page, phone, server }) => {
 });
 
 test('pages of More while loading and after a failure', async ({ page, phone, server }) => {
+  const user = await server.signInUser('regular');
   const pageNames = {
-    'Fill-up history': 'history',
-    'Payment methods': 'payment-methods',
-    Support: 'more-support',
+    '/history': 'history',
+    '/payment-methods': 'payment-methods',
+    '/support': 'more-support',
   };
   await page.route(`${server.url}/**`, () => {});
-  await phone.openApp('/more', { user: await server.signInUser('regular') });
-  for (const [rowName, name] of Object.entries(pageNames)) {
-    await capturePage(page, rowName, rowName, `${name}-loading`);
+  // A launch for each page keeps its capture within the app's request timeout.
+  for (const [path, name] of Object.entries(pageNames)) {
+    await phone.openApp(path, { user });
+    await expect(page.getByRole('button', { name: 'Back', exact: true })).toBeVisible();
+    await captureState(page, `${name}-loading`);
   }
-  await capturePage(page, 'Support', "We couldn't load this", 'more-support-failed');
+  await expect(page.getByText("We couldn't load this").last()).toBeVisible();
+  await captureState(page, 'more-support-failed');
 });
 
 for (const status of ['open', 'closed']) {

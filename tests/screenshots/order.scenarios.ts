@@ -1,20 +1,6 @@
-import type { Page } from '@playwright/test';
 import { test } from '../e2e/support/preview-test';
 import { captureStateWithText } from './support/capture-state-with-text';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-function selectOption(page: Page, name: string | RegExp) {
-  return page.getByRole('radio', { name, exact: true }).click();
-}
-
-/** Answers the next `POST /orders` with a problem that the seed has no user for. */
-function refuseNextOrder(page: Page, status: number, fields: object) {
-  const json = { type: 'about:blank', title: '', detail: '', status, ...fields };
-  return page.route('**/orders', (route) => route.fulfill({ status, json }), { times: 1 });
-}
+import { pressButton, selectOption } from './support/controls';
 
 test('repeat order', async ({ page, phone, server }) => {
   const user = await server.signInUser('regular');
@@ -31,11 +17,13 @@ test('repeat order', async ({ page, phone, server }) => {
   await pressButton(page, 'Done');
   await selectOption(page, 'Litres');
   await page.getByLabel('Amount in litres').fill('32.5');
+  await page.getByLabel('Amount in litres').press('End');
   await captureStateWithText(page, /About ₩53,625/, 'order-litres');
   await selectOption(page, 'Full tank');
   await captureStateWithText(page, /₩150,000 hold/, 'order-full-tank');
   await selectOption(page, 'Won');
   await page.getByLabel('Amount in won').fill('1000000');
+  await page.getByLabel('Amount in won').press('End');
   await captureStateWithText(page, /in steps of/, 'order-out-of-range');
   await selectOption(page, '50,000');
   await pressButton(page, /coupons not used/);
@@ -69,34 +57,14 @@ test('first order', async ({ page, phone, server }) => {
   await captureStateWithText(page, 'Full members save', 'order-no-payment-method');
 });
 
-test('refusals', async ({ page, phone, server }) => {
-  await phone.openApp('/order', { user: await server.signInUser('declined') });
-  await selectOption(page, 'Gasoline');
-  await pressButton(page, 'Reserve & pay');
-  await captureStateWithText(page, 'Change the amount', 'order-declined');
-  await refuseNextOrder(page, 504, { code: 'payment_timeout' });
-  await pressButton(page, /^Pay with/);
-  await captureStateWithText(page, "didn't answer", 'order-timeout');
-  await refuseNextOrder(page, 409, { code: 'quote_changed' });
-  await pressButton(page, 'Try again');
-  await captureStateWithText(page, 'See the new price', 'order-price-changed');
-  await pressButton(page, 'See the new price');
-  await page.route('**/orders', () => {});
-  await pressButton(page, 'Reserve & pay');
-  await captureStateWithText(page, 'Reserving your fuel', 'order-paying');
-});
-
-test('another reservation, then offline', async ({ page, phone, server }) => {
-  const user = await server.signInUser('full');
-  await user.api.post('/orders', {
-    stationId: 'yeoksam-self',
-    fuelType: 'gasoline',
-    requestedAmount: 50_000,
+test('order at a station other than the usual one', async ({ page, phone, server }) => {
+  await phone.openApp('/', {
+    user: await server.signInUser('regular'),
+    configureFakes: (fakes) => (fakes.location.position = { lat: 37.5034, lng: 127.0303 }),
   });
-  await phone.openApp('/order', { user });
-  await pressButton(page, 'Reserve & pay');
-  await captureStateWithText(page, 'View reservation', 'order-another-reservation');
-  await page.mouse.click(195, 150);
-  await phone.changeFakes((fakes) => fakes.connectivity.setIsOnline(false));
-  await captureStateWithText(page, "You're offline", 'order-offline');
+  await captureStateWithText(page, "You're at this station", 'order-home-current-station');
+  await phone.openApp('/order?stationId=yeoksam-self');
+  await captureStateWithText(page, 'Pay here', 'order-current-station');
+  await pressButton(page, /^Payment method/);
+  await captureStateWithText(page, 'Add a card or wallet', 'order-payment-method-sheet');
 });

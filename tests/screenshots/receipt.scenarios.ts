@@ -1,4 +1,4 @@
-import { refuseRequest } from '@gadeuk/dev-server/fakes/fake-payment-gateway-faults';
+import { loseRequest, refuseRequest } from '@gadeuk/dev-server/fakes/fake-payment-gateway-faults';
 import { expect, type Page, type Route } from '@playwright/test';
 import { test } from '../e2e/support/preview-test';
 import { completeTestOrder, createTestOrder, getTestOrder } from '../support/order-fixtures';
@@ -70,6 +70,26 @@ test('receipts without an ordinary charge', async ({ page, phone, server }) => {
   await captureReceipt(page, 'No fuel pumped', 'receipt-zero-litres');
   await captureReceipt(page, 'Cancelled', 'receipt-cancelled');
   await captureReceipt(page, 'Expired', 'receipt-expired');
+});
+
+test('7-digit monthly total and pending refund', async ({ page, phone, server }) => {
+  const user = await server.signInUser('regular');
+  const station = await server.connectStation('attended');
+  async function completeLargestOrder() {
+    const order = await createTestOrder(user, station, { requestedAmount: 300_000 });
+    await completeTestOrder(station, order, { litres: 180 });
+    await expect.poll(() => getTestOrder(user, order)).toMatchObject({ paymentStatus: 'captured' });
+    return order;
+  }
+  for (let orderCount = 0; orderCount < 4; orderCount += 1) await completeLargestOrder();
+  const { id } = await completeLargestOrder();
+  server.paymentGateway.faults.selectFault = () => loseRequest;
+  await server.operator.post(`/operator/orders/${id}/refund`, { reason: 'Wrong pump' });
+
+  await phone.openApp('/history', { user });
+  await expect(page.getByText('Refund pending')).toBeVisible();
+  await captureState(page, 'history-large-total');
+  await captureReceipt(page, 'Refund pending', 'receipt-refund-pending');
 });
 
 test('history with paging and a failed export', async ({ page, phone, server }) => {

@@ -53,3 +53,17 @@ test('change of station and cancellation', async ({ page, phone, server }) => {
   await phone.openApp(`/reservation/${order.id}`);
   await captureStateWithText(page, 'Reservation cancelled', 'reservation-cancelled');
 });
+
+test('reminder prompt, then offline', async ({ page, phone, server }) => {
+  const user = await server.signInUser('regular');
+  const { body: order } = await user.api.post('/orders', ORDER_REQUEST);
+  await phone.openApp(`/reservation/${order.id}`, {
+    user,
+    configureFakes: (fakes) => (fakes.notifications.permission = 'requestable'),
+  });
+  await page.getByText('Remind me').scrollIntoViewIfNeeded();
+  await captureStateWithText(page, 'Remind me', 'reservation-reminder-prompt');
+  await page.getByRole('button', { name: 'Remind me' }).click();
+  await phone.changeFakes((fakes) => fakes.connectivity.setIsOnline(false));
+  await captureStateWithText(page, 'Your number still works', 'reservation-offline');
+});
