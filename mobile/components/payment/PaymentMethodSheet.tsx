@@ -9,6 +9,7 @@ import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { openAddPaymentMethod } from '@/utils/navigation';
+import { sortDefaultFirst } from '@/utils/payment-methods';
 import { PaymentMethodIcon } from './PaymentMethodIcon';
 
 interface PaymentMethodSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
@@ -42,7 +43,7 @@ export function PaymentMethodSheet({
       <QueryContent query={query} skeleton={<ListSkeleton rowCount={2} />}>
         {(paymentMethods) => (
           <CardList>
-            {paymentMethods.map(({ id, kind, label, last4 }) => (
+            {sortDefaultFirst(paymentMethods).map(({ id, kind, label, last4 }) => (
               <RadioRow
                 key={id}
                 leading={<PaymentMethodIcon kind={kind} />}

@@ -55,6 +55,7 @@ export function ReservedContent({ order, code }: { order: FuelOrder; code: strin
       <ReservationSteps status="reserved" />
       <ReservationCodeCard order={order} code={code} />
       <StationDirectionsCard station={order.station} />
+      {!isExpiring && <CodeReminderPrompt />}
       <NumberedSteps
         steps={INSTRUCTION_KEYS.map((key) => t(`reservation.instructions.${serviceType}.${key}`))}
       />
@@ -65,7 +66,6 @@ export function ReservedContent({ order, code }: { order: FuelOrder; code: strin
           name: formatPaymentMethod(order.paymentMethod),
         })}
       />
-      {!isExpiring && <CodeReminderPrompt />}
     </>
   );
 }
