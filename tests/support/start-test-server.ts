@@ -5,6 +5,7 @@ import { createDevDependencies, type DevDependencies } from '@gadeuk/dev-server/
 import { DEV_OPERATOR_KEY, insertDevOperatorKey } from '@gadeuk/dev-server/dev-operator-key';
 import { runAllJobs } from '@gadeuk/dev-server/run-all-jobs';
 import type { ServerConfig } from '@gadeuk/server/config';
+import { createLogger } from '@gadeuk/server/logger';
 import { createApiClient } from './api-client';
 import { findFreePort } from './find-free-port';
 import { deleteAllRows } from './test-database';
@@ -27,7 +28,9 @@ export async function startTestServer(databaseName: string, options: TestServerO
     gatewayTimeoutMs: 500,
     ...options.config,
   });
-  const dependencies = { ...createDevDependencies(config), ...options.dependencies };
+  // Tests provoke failures on purpose, so the server's log is off unless LOG_LEVEL is set.
+  const logger = createLogger(process.env.LOG_LEVEL ?? 'silent');
+  const dependencies = { ...createDevDependencies(config), logger, ...options.dependencies };
   dependencies.clock.setTime(TEST_START_TIME);
   await deleteAllRows(dependencies.database);
   await insertDevOperatorKey(dependencies);
@@ -35,8 +38,6 @@ export async function startTestServer(databaseName: string, options: TestServerO
   await fastify.listen({ host: '127.0.0.1', port });
 
   async function stopServer() {
-    // A request that is still running fails once the database is closed.
-    dependencies.logger.level = 'silent';
     fastify.server.closeAllConnections();
     await fastify.close();
     await dependencies.database.destroy();
