@@ -55,6 +55,13 @@ describe.each([
     expect(statSync(path.join(EXPORT_DIRECTORY, bundlePath)).size).toBeLessThan(8_000_000);
   });
 
+  // With a wrong Tailwind configuration, the export succeeds without any style.
+  it("has NativeWind's compiled styles", () => {
+    const bytecode = readFileSync(path.join(EXPORT_DIRECTORY, getBundlePath(platform)));
+
+    expect(bytecode.includes('--controlBorder')).toBe(true);
+  });
+
   it('has no module of dev/ or of a test', () => {
     expect(findModulePaths(platform, /^\/(dev|tests)\/|__tests__|expo-dev-/)).toEqual([]);
   });
