@@ -17,10 +17,10 @@ const config: KnipConfig = {
     },
     'dev/server': { entry: ['public/console/main.js'] },
     'dev/mobile': {
-      entry: ['app.config.ts', '{metro,tailwind}.config.js'],
+      entry: ['app.config.ts', '{babel,metro,tailwind}.config.js'],
       // Its Expo plugins are dependencies of @gadeuk/mobile, which it imports as `@/`.
       expo: false,
-      ignoreDependencies: ['@gadeuk/mobile', 'expo-dev-client', 'react-dom', 'react-native-web'],
+      ignoreDependencies: ['@gadeuk/mobile', 'expo-dev-client'],
       includeEntryExports: false,
     },
     tests: {
