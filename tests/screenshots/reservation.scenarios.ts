@@ -61,7 +61,6 @@ test('reminder prompt, then offline', async ({ page, phone, server }) => {
     user,
     configureFakes: (fakes) => (fakes.notifications.permission = 'requestable'),
   });
-  await page.getByText('Remind me').scrollIntoViewIfNeeded();
   await captureStateWithText(page, 'Remind me', 'reservation-reminder-prompt');
   await page.getByRole('button', { name: 'Remind me' }).click();
   await phone.changeFakes((fakes) => fakes.connectivity.setIsOnline(false));
