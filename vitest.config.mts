@@ -1,9 +1,14 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
+
+/** Each worker has connection pools, and PostgreSQL allows 100 connections by default. */
+const MAX_WORKER_COUNT = 4;
 
 export default defineConfig({
   test: {
     // Test files share no module state, and loading the server once per worker is much faster.
     isolate: false,
+    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
     projects: [
       {
         extends: true,

@@ -55,7 +55,7 @@ export type CardPurchase = z.infer<typeof cardPurchaseSchema>;
 
 /** The format only. `hasValidLuhnChecksum` is a separate check, with its own error code. */
 export const cardNumberSchema = createDigitsSchema(CARD_NUMBER_LENGTH);
-export const cardPinSchema = createDigitsSchema(CARD_PIN_LENGTH);
+const cardPinSchema = createDigitsSchema(CARD_PIN_LENGTH);
 
 export const cardCredentialsSchema = z.object({ number: cardNumberSchema, pin: cardPinSchema });
 export type CardCredentials = z.infer<typeof cardCredentialsSchema>;

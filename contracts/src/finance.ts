@@ -74,7 +74,7 @@ export const operatorReasonSchema = z.object({ reason: createTextSchema(200) });
 export const reconciliationQuerySchema = z.object({ from: createOptionalSchema(reportDateSchema) });
 export type ReconciliationQuery = z.infer<typeof reconciliationQuerySchema>;
 
-export const reconciliationItemSchema = z.object({
+const reconciliationItemSchema = z.object({
   type: z.enum([
     'fuelingOverdue',
     'captureFailed',

@@ -63,4 +63,3 @@ export const accountSummarySchema = userSchema.pick({
   createdAt: true,
   lastActiveAt: true,
 });
-export type AccountSummary = z.infer<typeof accountSummarySchema>;

@@ -26,13 +26,7 @@ export const requestedAmountSchema = z
   .max(MAX_ORDER_AMOUNT)
   .multipleOf(ORDER_AMOUNT_STEP);
 
-export const orderStatusSchema = z.enum([
-  'reserved',
-  'fueling',
-  'completed',
-  'cancelled',
-  'expired',
-]);
+const orderStatusSchema = z.enum(['reserved', 'fueling', 'completed', 'cancelled', 'expired']);
 export type OrderStatus = z.infer<typeof orderStatusSchema>;
 
 export function isActiveOrderStatus(status: OrderStatus): boolean {

@@ -21,7 +21,7 @@ export const BRANDS = [
   'skgas',
   'other',
 ] as const;
-export const brandSchema = z.enum(BRANDS);
+const brandSchema = z.enum(BRANDS);
 export type Brand = z.infer<typeof brandSchema>;
 
 /** The fields of a station that do not depend on the user or on today's prices. */
@@ -59,7 +59,7 @@ const DEFAULT_STATION_LIMIT = 20;
 export const MAX_STATION_LIMIT = 300;
 
 /** Without `lat` and `lng`, the server searches from Seoul City Hall. */
-export const positionQuerySchema = z
+const positionQuerySchema = z
   .object({
     lat: createQueryNumberSchema(z.number().min(-90).max(90)).optional(),
     lng: createQueryNumberSchema(z.number().min(-180).max(180)).optional(),

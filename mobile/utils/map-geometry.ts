@@ -27,7 +27,7 @@ export interface Size {
 
 export type Bounds = [west: number, south: number, east: number, north: number];
 
-export function projectCoordinates({ lat, lng }: Coordinates, zoom: number): Point {
+function projectCoordinates({ lat, lng }: Coordinates, zoom: number): Point {
   const worldSize = TILE_SIZE * 2 ** zoom;
   const mercatorY = Math.atanh(Math.sin((lat * Math.PI) / 180));
   return { x: (0.5 + lng / 360) * worldSize, y: (0.5 - mercatorY / (2 * Math.PI)) * worldSize };

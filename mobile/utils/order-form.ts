@@ -8,7 +8,7 @@ import {
 import type { Settings } from '@gadeuk/contracts/settings';
 
 export const AMOUNT_MODES = ['won', 'litres', 'fullTank'] as const;
-export type AmountMode = (typeof AMOUNT_MODES)[number];
+type AmountMode = (typeof AMOUNT_MODES)[number];
 export type AmountUnit = Exclude<AmountMode, 'fullTank'>;
 
 /** A `pointLimit` that no order can exceed. */

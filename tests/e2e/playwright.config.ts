@@ -7,6 +7,7 @@ export default defineConfig({
   globalSetup: `${import.meta.dirname}/support/global-setup.ts`,
   reporter: 'list',
   fullyParallel: true,
+  workers: 2,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: {

@@ -1,8 +1,11 @@
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
+/** Each worker has a connection pool, and PostgreSQL allows 100 connections by default. */
+const MAX_WORKER_COUNT = 4;
 const TRANSFORMED_PACKAGES =
-  '@?react-native|@?expo|standard-navigation|bwip-js|supercluster|kdbush|@reduxjs|immer|react-redux|pretendard|@gorhom';
+  '@?react-native|@?expo|standard-navigation|supercluster|kdbush|@reduxjs|immer|react-redux|pretendard|@gorhom';
 
 function createProject(platform, testPattern) {
   return {
@@ -31,13 +34,13 @@ function createProject(platform, testPattern) {
     ],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/mobile/$1',
-      '^bwip-js/generic$': '<rootDir>/node_modules/bwip-js/dist/bwip-js-gen.mjs',
     },
   };
 }
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   globalSetup: `${__dirname}/support/global-setup.cjs`,
   globalTeardown: `${__dirname}/support/global-teardown.cjs`,
   // The acceptance checks run on both platforms, and the other states on one.

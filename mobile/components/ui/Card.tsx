@@ -10,7 +10,7 @@ export function Card({ className, ...props }: ViewProps): ReactNode {
   return <View className={clsx(CARD_CLASS_NAME, 'p-4', className)} {...props} />;
 }
 
-export function Divider(): ReactNode {
+function Divider(): ReactNode {
   return <View className="h-px bg-border" />;
 }
 

@@ -12,7 +12,7 @@ interface MapData {
   places: Place[];
 }
 
-export interface District {
+interface District {
   code: string;
   outline: Path2D;
   /** A circle that contains the outline. */
