@@ -99,17 +99,15 @@ export function createTestCoupon({ database, clock }: Dependencies, userId: stri
 }
 
 export function grantTestPoints({ database, clock }: Dependencies, userId: string, amount: number) {
-  return database
-    .transaction()
-    .execute((transaction) =>
-      addPointEntry(transaction, {
-        userId,
-        amount,
-        type: 'granted',
-        description: '가입 축하',
-        createdAt: clock.getTime(),
-      }),
-    );
+  return database.transaction().execute((transaction) =>
+    addPointEntry(transaction, {
+      userId,
+      amount,
+      type: 'granted',
+      description: '가입 축하',
+      createdAt: clock.getTime(),
+    }),
+  );
 }
 
 /** An unused Gold card: 60 won a litre, up to 100,000 won, until the end of 2027. */
