@@ -101,6 +101,7 @@ export const baseConfig: ExpoConfig = {
   plugins: [
     // Plugins modify a native file in reverse order, so the first one runs last.
     `${__dirname}/plugins/without-unused-capabilities.js`,
+    `${__dirname}/plugins/with-private-widget-images.js`,
     'expo-router',
     'expo-background-task',
     ['expo-localization', { supportedLocales: ['en', 'ko'] }],

@@ -129,6 +129,20 @@ describe('Android', () => {
     expect(readGeneratedFile(`android/app/${relativePath}`)).toContain(expectedText);
   });
 
+  it("does not export the provider of the widget's images", async () => {
+    const { application } = await readAndroidManifest();
+
+    expect(application[0].provider).toMatchObject([
+      {
+        $: {
+          'android:authorities': 'kr.gadeuk.app.rnwidget.imageprovider',
+          'android:exported': 'false',
+          'tools:replace': 'android:exported',
+        },
+      },
+    ]);
+  });
+
   it('requests only the permissions in use', async () => {
     const permissionNames = (await readAndroidManifest())['uses-permission']
       .filter(({ $ }) => $['tools:node'] !== 'remove')
@@ -145,8 +159,8 @@ describe('Android', () => {
     ]);
   });
 
-  it.each(['mobile', 'dev/mobile'])('links the widget alarm into %s', async (workspace) => {
-    expect(await listLinkedModules(workspace, 'android')).toContain('widget-alarm');
+  it.each(['mobile', 'dev/mobile'])('links the widget-host module into %s', async (workspace) => {
+    expect(await listLinkedModules(workspace, 'android')).toContain('widget-host');
   });
 });
 
