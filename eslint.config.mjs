@@ -34,6 +34,10 @@ const IMPORT_RESTRICTIONS = [
   })),
 ];
 
+const REACT_RULE_NAMES = expoConfig
+  .flatMap((config) => Object.keys(config.rules ?? {}))
+  .filter((name) => name.startsWith('react'));
+
 export default defineConfig(
   globalIgnores([
     '**/dist',
@@ -69,6 +73,11 @@ export default defineConfig(
   {
     files: ['**/*.config.js', '**/*.cjs'],
     languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    // These have no React code, and its rules are slow.
+    files: ['{contracts,server,dev/server,tests,bench}/**/*.ts'],
+    rules: Object.fromEntries(REACT_RULE_NAMES.map((name) => [name, 'off'])),
   },
   {
     files: ['**/*.{ts,tsx}'],

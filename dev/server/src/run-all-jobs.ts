@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
-import type { Database } from '@gadeuk/server/database/connection';
+import { createConnectionPool, type Database } from '@gadeuk/server/database/connection';
 import type { Dependencies } from '@gadeuk/server/dependencies';
 import { buildWorkerOptions, SCHEDULED_JOBS } from '@gadeuk/server/jobs/worker';
 import { runOnce } from 'graphile-worker';
@@ -31,6 +31,11 @@ export async function runAllJobs(dependencies: Dependencies): Promise<void> {
     select id from graphile_worker.reschedule_jobs(
       array(select id from graphile_worker.jobs), run_at => now()
     )`.execute(database);
-  if (queuedJobs.length > 0) await runOnce(buildWorkerOptions(dependencies));
-  await waitForRunningJobs(database);
+  const pool = createConnectionPool({ databaseUrl: dependencies.config.databaseUrl });
+  try {
+    if (queuedJobs.length > 0) await runOnce(buildWorkerOptions(dependencies, pool));
+    await waitForRunningJobs(database);
+  } finally {
+    await pool.end();
+  }
 }

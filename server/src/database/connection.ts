@@ -36,11 +36,11 @@ typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
  */
 function ignoreConnectionError(): void {}
 
-export function connectToDatabase({
+export function createConnectionPool({
   databaseUrl,
   poolSize,
   statementTimeoutMs,
-}: ConnectionOptions): Database {
+}: ConnectionOptions): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
@@ -51,6 +51,11 @@ export function connectToDatabase({
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+  return pool;
+}
+
+export function connectToDatabase(options: ConnectionOptions): Database {
+  const pool = createConnectionPool(options);
   const database = new Kysely<DB>({
     dialect: new PostgresDialect({ pool: new PreparedStatementPool(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],

@@ -6,6 +6,8 @@ import {
   type RunnerOptions,
   type TaskList,
 } from 'graphile-worker';
+import type pg from 'pg';
+import { createConnectionPool } from '../database/connection';
 import { isDatabaseUnavailable } from '../database/is-database-unavailable';
 import type { Dependencies } from '../dependencies';
 import { SERVER_MODULES } from '../module-list';
@@ -20,13 +22,14 @@ export const SCHEDULED_JOBS = [
   ...SERVER_MODULES.flatMap((module) => module.scheduledJobs ?? []),
 ];
 
-export function buildWorkerOptions(dependencies: Dependencies): RunnerOptions {
+/** graphile-worker's own pool would lose its error listeners before its connections have closed. */
+export function buildWorkerOptions(dependencies: Dependencies, pgPool: pg.Pool): RunnerOptions {
   const taskList: TaskList = {};
   for (const job of SCHEDULED_JOBS) taskList[job.name] = () => job.run(dependencies);
   for (const job of QUEUED_JOBS) taskList[job.name] = (payload) => job.run(dependencies, payload);
 
   return {
-    connectionString: dependencies.config.databaseUrl,
+    pgPool,
     taskList,
     noHandleSignals: true,
     logger: new Logger(() => (level, message) => {
@@ -56,11 +59,13 @@ export async function startWorker(dependencies: Dependencies): Promise<Runner> {
     // The next scheduled run is the retry.
     options: { maxAttempts: 1, backfillPeriod: 0 },
   }));
+  const pool = createConnectionPool({ databaseUrl: dependencies.config.databaseUrl });
   const runner = await run({
-    ...buildWorkerOptions(dependencies),
+    ...buildWorkerOptions(dependencies, pool),
     concurrency: WORKER_CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
   });
   handleOutcomeQueryErrors(runner, dependencies);
+  void Promise.allSettled([runner.promise]).then(() => pool.end());
   return runner;
 }

@@ -71,6 +71,7 @@ export const test = baseTest.extend<
   { seededDatabaseName: string }
 >({
   seededDatabaseName: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
     async ({}, provide) => {
       const databaseName = `gadeuk_test_seed_${randomUUID().slice(0, 8)}`;
       await (await startSeededServer(databaseName)).stopServer();

@@ -3,6 +3,7 @@ import { placeQuerySchema, placeSchema } from '@gadeuk/contracts/places';
 import { createListSchema, dryRunQuerySchema } from '@gadeuk/contracts/primitives';
 import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
+import { preloadCatalogCache } from '../../http/preload-catalog-cache';
 import { importFileSchema } from '../../spreadsheet/import-file-schema';
 import { importPlaces } from './import-places';
 import { createPlaceIndexCache } from './place-index-cache';
@@ -10,11 +11,7 @@ import { searchPlaces } from './search-places';
 
 export function registerPlaceRoutes(api: Api, { database, config }: Dependencies): void {
   const indexCache = createPlaceIndexCache(database);
-  if (config.preloadsSearchIndexes) {
-    api.addHook('onListen', async () => {
-      await indexCache.getValue();
-    });
-  }
+  if (config.preloadsSearchIndexes) preloadCatalogCache(api, indexCache);
 
   api.get('/places', {
     config: { audience: 'user' },

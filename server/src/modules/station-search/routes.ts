@@ -10,6 +10,7 @@ import {
 } from '@gadeuk/contracts/stations';
 import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
+import { preloadCatalogCache } from '../../http/preload-catalog-cache';
 import { getPriceHistory } from '../stations/station-prices';
 import { getRecommendations } from './recommendations';
 import { getNearestStationsJson, getStation } from './search-stations';
@@ -20,11 +21,7 @@ export function registerStationSearchRoutes(
   { database, clock, config }: Dependencies,
 ): void {
   const dependencies = { database, clock, indexCache: createStationIndexCache(database) };
-  if (config.preloadsSearchIndexes) {
-    api.addHook('onListen', async () => {
-      await dependencies.indexCache.getValue();
-    });
-  }
+  if (config.preloadsSearchIndexes) preloadCatalogCache(api, dependencies.indexCache);
 
   api.get('/stations', {
     config: { audience: 'user' },
