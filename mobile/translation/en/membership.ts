@@ -50,7 +50,7 @@ export const membership = {
   },
   added: {
     title: 'Your {{tier}} card is ready',
-    message: 'You save {{amount, won}}/L from your next fill-up.',
+    message: 'You now save {{amount, won}} on every litre.',
     viewCard: 'View card',
   },
   buy: {

@@ -74,7 +74,7 @@ export const auth: KoreanTranslation['auth'] = {
     heading: '이름과 휴대폰 번호를\n입력해 주세요',
     nameLabel: '이름',
     namePlaceholder: '홍길동',
-    nameError: '이름을 50자 이내로 입력해 주세요.',
+    nameError: '이름을 입력해 주세요. 50자까지 쓸 수 있어요.',
     phoneLabel: '휴대폰 번호',
     phoneError: '국내 휴대폰 번호를 정확히 입력해 주세요.',
     privacyNote: '휴대폰 번호는 본인 인증과 계정 안내에만 써요.',
