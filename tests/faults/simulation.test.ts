@@ -1,4 +1,3 @@
-import { createLogger } from '@gadeuk/server/logger';
 import { expect, it } from 'vitest';
 import { setUpTestServer } from '../support/test-server';
 import { createMemoryGateway } from '../support/memory-gateway';
@@ -7,7 +6,7 @@ import { runSimulation } from './run-simulation';
 const SEED = 20270108;
 
 const server = setUpTestServer({
-  dependencies: { paymentGateway: createMemoryGateway(), logger: createLogger('silent') },
+  dependencies: { paymentGateway: createMemoryGateway() },
 });
 
 it('ends 150 random orders on a faulty gateway with 0 won of difference', async () => {

@@ -1,13 +1,12 @@
 import { connectToDatabase } from '@gadeuk/server/database/connection';
 import { isDatabaseUnavailable } from '@gadeuk/server/database/is-database-unavailable';
 import { createServer } from '@gadeuk/server/create-server';
-import { createLogger } from '@gadeuk/server/logger';
 import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { findFreePort } from '../../support/find-free-port';
 import { setUpTestServer } from '../../support/test-server';
 
-const server = setUpTestServer({ dependencies: { logger: createLogger('silent') } });
+const server = setUpTestServer();
 
 function postRawBody(contentType: string, payload: string) {
   return server.fastify.inject({
